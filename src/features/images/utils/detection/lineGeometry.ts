@@ -1,0 +1,66 @@
+import type { Point } from '../../types';
+
+/** Hesse normal form: x * normalX + y * normalY = offset, with a unit normal. */
+export type Line = { normalX: number; normalY: number; offset: number };
+
+export function getSignedDistance(line: Line, point: Point): number {
+  'worklet';
+  return point.x * line.normalX + point.y * line.normalY - line.offset;
+}
+
+/** Coordinate of `point` along the line's direction, (-normalY, normalX). */
+export function projectOntoLine(line: Line, point: Point): number {
+  'worklet';
+  return point.y * line.normalX - point.x * line.normalY;
+}
+
+/** 1 for parallel lines, 0 for perpendicular lines. */
+export function getAbsoluteCosine(first: Omit<Line, 'offset'>, second: Line): number {
+  'worklet';
+  return Math.abs(first.normalX * second.normalX + first.normalY * second.normalY);
+}
+
+/** The lines must not be parallel. */
+export function intersectLines(first: Line, second: Line): Point {
+  'worklet';
+  const determinant = first.normalX * second.normalY - first.normalY * second.normalX;
+  return {
+    x: (first.offset * second.normalY - second.offset * first.normalY) / determinant,
+    y: (second.offset * first.normalX - first.offset * second.normalX) / determinant,
+  };
+}
+
+export function getCentroid(points: Point[]): Point {
+  'worklet';
+  return {
+    x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
+    y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
+  };
+}
+
+/** Total least squares fit. */
+export function fitLine(points: Point[]): Line {
+  'worklet';
+  const centroid = getCentroid(points);
+  let covariance = 0;
+  let varianceDifference = 0;
+  for (const point of points) {
+    const x = point.x - centroid.x;
+    const y = point.y - centroid.y;
+    covariance += x * y;
+    varianceDifference += x * x - y * y;
+  }
+  const direction = Math.atan2(2 * covariance, varianceDifference) / 2;
+  const normalX = -Math.sin(direction);
+  const normalY = Math.cos(direction);
+  return { normalX, normalY, offset: centroid.x * normalX + centroid.y * normalY };
+}
+
+/** Shoelace formula; positive when the vertices run clockwise on screen. */
+export function getSignedArea(polygon: Point[]): number {
+  'worklet';
+  return polygon.reduce((area, point, index) => {
+    const next = polygon[(index + 1) % polygon.length];
+    return area + (point.x * next.y - next.x * point.y) / 2;
+  }, 0);
+}
