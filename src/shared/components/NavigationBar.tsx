@@ -1,0 +1,82 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { commonStrings } from '../strings/common';
+import { createThemedStyles, useStyles } from '../theme/themedStyles';
+import { MAX_BAR_FONT_SCALE, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+import { IconButton } from './IconButton';
+
+interface NavigationBarProps {
+  title?: string;
+  /** The name of the previous screen; "Back" by default. */
+  backLabel?: string;
+  /** Replaces the default of closing the screen. */
+  onBack?: () => void;
+  /** Shows Close instead of Back. */
+  onClose?: () => void;
+  hasDivider?: boolean;
+  /** Trailing actions. */
+  children?: ReactNode;
+}
+
+/** The top bar of a pushed screen. It has its own page margin. */
+export function NavigationBar({
+  title,
+  backLabel,
+  onBack,
+  onClose,
+  hasDivider = false,
+  children,
+}: NavigationBarProps): ReactNode {
+  const styles = useStyles(themedStyles);
+
+  return (
+    <View style={[styles.bar, hasDivider && styles.divided]}>
+      <View style={styles.leading}>
+        {onClose ? (
+          <IconButton icon={X} iconSize={24} label={commonStrings.close} onPress={onClose} />
+        ) : (
+          <BackButton label={backLabel} onPress={onBack} />
+        )}
+      </View>
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      <View style={[styles.trailing, title !== undefined && styles.trailingAfterTitle]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  bar: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: 'transparent',
+  },
+  divided: { borderBottomColor: colors.border },
+  // Both sides have the same total padding, which keeps the title centred.
+  leading: { flex: 1, flexDirection: 'row', paddingLeft: spacing.xs, paddingRight: spacing.sm },
+  title: { maxWidth: '40%', paddingTop: 2 },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: spacing.page,
+  },
+  trailingAfterTitle: { flex: 1 },
+}));

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import { themeColors } from '../theme/colors';
+import { useTheme } from '../theme/useTheme';
+
+interface ToggleProps {
+  /** The accessibility label. */
+  label: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function Toggle({ label, value, onValueChange, disabled }: ToggleProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onValueChange}
+      disabled={disabled}
+      trackColor={{ false: colors.border, true: colors.switchTrack }}
+      ios_backgroundColor={colors.border}
+      thumbColor={themeColors.light.surface}
+    />
+  );
+}

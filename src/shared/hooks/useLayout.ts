@@ -1,0 +1,30 @@
+import { clamp } from 'es-toolkit';
+import { useWindowDimensions } from 'react-native';
+
+const MIN_TABLET_SHORT_EDGE = 600;
+const MIN_LARGE_FONT_SCALE = 1.5;
+const COLUMN_WIDTH = 180;
+const LARGE_TEXT_COLUMN_WIDTH = 360;
+
+interface Layout {
+  isTablet: boolean;
+  isLandscape: boolean;
+  isLargeText: boolean;
+  /** Number of memory tiles in one row of a pane that is `paneWidth` points wide. */
+  getColumnCount: (paneWidth: number) => number;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  // The short edge decides, so that a phone in landscape is not a tablet.
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SHORT_EDGE;
+  const isLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
+
+  function getColumnCount(paneWidth: number): number {
+    if (isLargeText) return Math.max(1, Math.floor(paneWidth / LARGE_TEXT_COLUMN_WIDTH));
+    const columnCount = Math.floor(paneWidth / COLUMN_WIDTH);
+    return isTablet ? clamp(columnCount, 4, 6) : clamp(columnCount, 2, 4);
+  }
+
+  return { isTablet, isLandscape: width > height, isLargeText, getColumnCount };
+}

@@ -1,0 +1,46 @@
+function formatCount(count: number, singular: string, plural: string): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+export const commonStrings = {
+  appName: 'Keepsake Archive',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearText: 'Clear text',
+  close: 'Close',
+  dateUnknown: 'date unknown',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  edit: 'Edit',
+  errorTitle: 'Something went wrong',
+  from: 'From',
+  loading: 'Loading',
+  more: 'More',
+  next: 'Next',
+  openSettings: 'Open settings',
+  playMontage: 'Play montage',
+  rename: 'Rename',
+  retry: 'Try again',
+  save: 'Save',
+  to: 'To',
+  treasured: 'Treasured',
+  undo: 'Undo',
+  tabs: {
+    gallery: 'Gallery',
+    timeline: 'Timeline',
+    people: 'People',
+    search: 'Search',
+    settings: 'Settings',
+  },
+  roles: { front: 'Front', inside: 'Inside', back: 'Back', extra: 'Extra' },
+  formatCount,
+  formatMemoryCount: (count: number): string => formatCount(count, 'memory', 'memories'),
+  formatPhotoCount: (count: number): string => formatCount(count, 'photo', 'photos'),
+  formatPosition: (position: number, count: number): string =>
+    `${position.toLocaleString('en-GB')} of ${count.toLocaleString('en-GB')}`,
+  formatTag: (name: string): string => `# ${name}`,
+  formatBackTo: (screenName: string): string => `Back to ${screenName}`,
+  formatRemove: (name: string): string => `Remove ${name}`,
+};
