@@ -6,4 +6,6 @@ CREATE VIRTUAL TABLE searchIndex USING fts5(
   tokenize = 'ascii', prefix = '1 2 3', columnsize = 0
 );
 INSERT INTO searchIndex (searchIndex, rank) VALUES ('secure-delete', 1);
+
+CREATE INDEX recognitionQueue ON images (createdAt) WHERE ocrStatus = 'pending' AND hasOriginal;
 `;
