@@ -1,0 +1,54 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { durationsMs } from '@/shared/theme/tokens';
+
+import { useImageUri } from '../hooks/useImageUri';
+import type { DisplayedImage, ImageResolution } from '../types';
+
+interface ImageLayerProps {
+  image: DisplayedImage;
+  resolution: ImageResolution;
+  accessibilityLabel?: string;
+  /** Shown when there is no file to show. */
+  fallback?: ReactNode;
+}
+
+/** Fills its parent with one copy of an image. */
+export function ImageLayer({
+  image,
+  resolution,
+  accessibilityLabel,
+  fallback,
+}: ImageLayerProps): ReactNode {
+  const { data: uri, isError, refetch } = useImageUri(image, resolution);
+  const [reloadedImageId, setReloadedImageId] = useState<string | null>(null);
+
+  // The system can empty the cache after the URI was read. Refetching renders the file again.
+  async function reloadOnce(): Promise<void> {
+    if (reloadedImageId === image.id) return;
+    await refetch();
+    setReloadedImageId(image.id);
+  }
+
+  if (isError || image.hasOriginal === false) return fallback;
+  return (
+    <Image
+      key={reloadedImageId}
+      source={uri === undefined ? null : { uri }}
+      recyclingKey={image.id}
+      // A disk cache would keep copies of a deleted memory.
+      cachePolicy="memory"
+      transition={durationsMs.short}
+      accessible={accessibilityLabel !== undefined}
+      accessibilityLabel={accessibilityLabel ?? ''}
+      onError={() => void reloadOnce()}
+      style={styles.layer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

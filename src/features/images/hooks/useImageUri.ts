@@ -1,0 +1,21 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '@/lib/services/ServicesContext';
+
+import { ensureImageFile } from '../services/ensureImageFile';
+import type { DisplayedImage, ImageResolution } from '../types';
+import { getCopyPath } from '../utils/imagePaths';
+
+/** Reads the URI of a copy, rendering a missing one. Stays pending while `hasOriginal` is false. */
+export function useImageUri(
+  image: DisplayedImage,
+  resolution: ImageResolution,
+): UseQueryResult<string> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['imageUri', getCopyPath(image, resolution)],
+    queryFn: async ({ signal }) =>
+      services.files.getUri(await ensureImageFile(services, image, resolution, signal)),
+    enabled: image.hasOriginal !== false,
+  });
+}

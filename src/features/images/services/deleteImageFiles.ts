@@ -1,0 +1,62 @@
+import { uniq } from 'es-toolkit';
+
+import type { StoredPath } from '@/lib/services/fileStorage';
+import type { Services } from '@/lib/services/types';
+
+import type { EditedImage } from '../types';
+import {
+  COPY_DIRECTORIES,
+  getRenderedPath,
+  getShardName,
+  getThumbnailPath,
+  IMAGE_DIRECTORIES,
+} from '../utils/imagePaths';
+
+interface ImageFile {
+  imageId: string;
+  path: StoredPath;
+}
+
+/** Deletes the files that `shouldDelete` selects from one shard of each of `directories`. */
+export async function deleteShardFiles(
+  { files }: Services,
+  directories: StoredPath[],
+  shardName: string,
+  shouldDelete: (file: ImageFile) => boolean,
+): Promise<void> {
+  for (const directory of directories) {
+    for (const name of await files.listEntryNames(`${directory}/${shardName}`)) {
+      const [imageId] = name.split('.');
+      const path: StoredPath = `${directory}/${shardName}/${name}`;
+      if (shouldDelete({ imageId, path })) await files.deleteFile(path);
+    }
+  }
+}
+
+/** Deletes the originals of `imageIds` and every copy made from them. */
+export async function deleteImageFiles(services: Services, imageIds: string[]): Promise<void> {
+  const deletedIds = new Set(imageIds);
+  for (const shardName of uniq(imageIds.map(getShardName))) {
+    await deleteShardFiles(services, IMAGE_DIRECTORIES, shardName, ({ imageId }) =>
+      deletedIds.has(imageId),
+    );
+  }
+}
+
+/**
+ * Deletes the previews of `images`, and their copies that show other edits. List an image twice to
+ * keep the copies of both its saved and its draft edits.
+ */
+export async function deleteOutdatedCopies(
+  services: Services,
+  images: Pick<EditedImage, 'id' | 'edits'>[],
+): Promise<void> {
+  const imageIds = new Set(images.map((image) => image.id));
+  const currentPaths = new Set([...images.map(getRenderedPath), ...images.map(getThumbnailPath)]);
+  const isOutdated = ({ imageId, path }: ImageFile): boolean =>
+    imageIds.has(imageId) && !currentPaths.has(path);
+
+  for (const shardName of uniq([...imageIds].map(getShardName))) {
+    await deleteShardFiles(services, Object.values(COPY_DIRECTORIES), shardName, isOutdated);
+  }
+}
