@@ -1,0 +1,5 @@
+export * from './components';
+export { useLabel, useLabels } from './hooks/useLabels';
+export { useMemories } from './hooks/useMemories';
+export { useMemory } from './hooks/useMemory';
+export { useMemoryCount } from './hooks/useMemoryCount';

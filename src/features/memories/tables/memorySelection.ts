@@ -1,0 +1,98 @@
+import type { SqlValue } from '@/lib/database/types';
+
+import { buildTextMatch } from '../search/textMatch';
+import type { MemoryQuery } from '../types';
+import {
+  buildIdCondition,
+  buildMemoryFilter,
+  buildPersonCondition,
+  joinConditions,
+} from './memoryFilter';
+import type { SqlFragment } from './sql';
+
+/** The sort key of the last memory of a page. */
+export type MemoryCursor = SqlValue[];
+
+interface OrderedSource {
+  /** A FROM clause that includes `memories`. */
+  tables: SqlFragment;
+  conditions: SqlFragment[];
+  sortColumns: string[];
+}
+
+// Reading one label's links in index order costs one page, however many memories it has.
+function createLinkSource(
+  table: string,
+  linkCondition: SqlFragment,
+  filter: SqlFragment,
+): OrderedSource {
+  return {
+    tables: {
+      sql: `${table} link CROSS JOIN memories ON memories.rowId = link.memoryRowId`,
+      parameters: [],
+    },
+    conditions: [linkCondition, filter],
+    sortColumns: ['link.createdAt', 'link.memoryRowId'],
+  };
+}
+
+function createRankedSource(score: SqlFragment, filter: SqlFragment): OrderedSource {
+  return {
+    tables: {
+      // OFFSET stops SQLite from flattening the subquery and computing the score at each use.
+      sql: `(SELECT rowId, id, createdAt, ${score.sql} AS score
+             FROM memories WHERE ${filter.sql} LIMIT -1 OFFSET 0) memories`,
+      parameters: [...score.parameters, ...filter.parameters],
+    },
+    conditions: [],
+    sortColumns: ['score', 'createdAt', 'rowId'],
+  };
+}
+
+function chooseSource(query: MemoryQuery, now: number): OrderedSource {
+  const { personIds, tagIds, order = 'added' } = query;
+  const textMatch = buildTextMatch(query.text);
+  if (textMatch) return createRankedSource(textMatch.score, buildMemoryFilter(query, now));
+
+  if (order === 'added' && personIds?.length === 1) {
+    const filter = buildMemoryFilter({ ...query, personIds: [] }, now);
+    return createLinkSource('memoryPeople', buildPersonCondition(query), filter);
+  }
+  if (order === 'added' && tagIds?.length === 1) {
+    const filter = buildMemoryFilter({ ...query, tagIds: [] }, now);
+    return createLinkSource('memoryTags', buildIdCondition('tagId', tagIds), filter);
+  }
+  return {
+    tables: { sql: 'memories', parameters: [] },
+    conditions: [buildMemoryFilter(query, now)],
+    sortColumns: [...(order === 'timeline' ? ['timelineDate'] : []), 'createdAt', 'rowId'],
+  };
+}
+
+/**
+ * Builds a statement that selects `rowId`, `id` and `sortKey` (a JSON `MemoryCursor`) of the
+ * memories that match `query` and follow `cursor`, in display order.
+ */
+export function buildMemorySelection(
+  query: MemoryQuery,
+  now: number,
+  cursor: MemoryCursor | null,
+): SqlFragment {
+  const { tables, conditions, sortColumns } = chooseSource(query, now);
+  const sortKey = sortColumns.join();
+  if (cursor) {
+    conditions.push({
+      sql: `(${sortKey}) < (${cursor.map(() => '?').join()})`,
+      parameters: cursor,
+    });
+  }
+  const where = joinConditions(conditions);
+  // A person can be linked to one memory as both sender and recipient.
+  const distinct = query.personIds?.length === 1 ? 'DISTINCT' : '';
+  return {
+    sql: `SELECT ${distinct} memories.rowId AS rowId, memories.id AS id, json_array(${sortKey}) AS sortKey
+          FROM ${tables.sql} WHERE ${where.sql}
+          ORDER BY ${sortColumns.map((column) => `${column} DESC`).join()}`,
+    parameters: [...tables.parameters, ...where.parameters],
+  };
+}
