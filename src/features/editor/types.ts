@@ -1,0 +1,42 @@
+import type { LimitFunction } from 'p-limit';
+import type { z } from 'zod';
+
+import type { PersistedStore } from '@/lib/persistedStore';
+import type { Services } from '@/lib/services/types';
+
+import type { draftSchema, draftStateSchema } from './schema';
+
+export type Draft = z.infer<typeof draftSchema>;
+export type DraftState = z.infer<typeof draftStateSchema>;
+
+export interface DraftStore extends PersistedStore<DraftState> {
+  /** By draft id: runs the operations that create or delete files one at a time. */
+  taskQueues: Map<string, LimitFunction>;
+  /** By image id. A detection whose entry has been removed does not apply its result. */
+  pendingDetections: Map<string, Promise<void>>;
+}
+
+export interface DraftServices extends Services {
+  drafts: DraftStore;
+}
+
+export interface Progress {
+  completedCount: number;
+  totalCount: number;
+}
+
+export type ProgressListener = (progress: Progress) => void;
+
+export interface ImportFailure {
+  /** The photo's index in the selection. */
+  index: number;
+  fileName: string | null;
+  error: unknown;
+}
+
+export interface ImportResult {
+  addedCount: number;
+  failures: ImportFailure[];
+  /** Photos that were left out because the draft was full. */
+  overLimitCount: number;
+}
