@@ -1,0 +1,65 @@
+import { Canvas } from '@shopify/react-native-skia';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { Corners, Point } from '@/features/images/types';
+
+import type { CropMode } from '../types';
+import { FULL_CORNERS } from '../utils/cropEdits';
+import { CORNER_HANDLES, FRAME_HANDLES } from '../utils/cropHandles';
+import { convertFromStage, convertToStage } from '../utils/stageGeometry';
+import { CropGrips } from './CropGrips';
+import { CropHandle } from './CropHandle';
+import { CropOutline } from './CropOutline';
+import { Magnifier } from './Magnifier';
+import { PreviewImage, type PreviewImageProps } from './PreviewImage';
+
+interface CropCanvasProps {
+  /** The whole image is drawn into `rect`, and `corners` are outlined on it. */
+  preview: PreviewImageProps;
+  mode: CropMode;
+  stageWidth: number;
+  onChange: (corners: Corners) => void;
+}
+
+export function CropCanvas({ preview, mode, stageWidth, onChange }: CropCanvasProps): ReactNode {
+  const { corners, rotation, rect } = preview;
+  const storedOutline = convertToStage(corners, rotation, rect);
+  const outline = useSharedValue(storedOutline);
+  const focus = useSharedValue<Point | null>(null);
+  const isRectangle = mode !== 'edges';
+
+  useLayoutEffect(() => outline.set(storedOutline), [outline, storedOutline]);
+
+  const outlinedImage = (
+    <>
+      <PreviewImage {...preview} corners={FULL_CORNERS} />
+      <CropOutline outline={outline} imageRect={rect} />
+    </>
+  );
+
+  return (
+    <>
+      <Canvas style={StyleSheet.absoluteFill}>
+        {outlinedImage}
+        <CropGrips outline={outline} isRectangle={isRectangle} />
+        {!isRectangle && (
+          <Magnifier focus={focus} stageWidth={stageWidth}>
+            {outlinedImage}
+          </Magnifier>
+        )}
+      </Canvas>
+      {(isRectangle ? FRAME_HANDLES : CORNER_HANDLES).map((handle) => (
+        <CropHandle
+          key={handle.name}
+          drag={{ handle, mode, bounds: rect }}
+          storedOutline={storedOutline}
+          outline={outline}
+          focus={focus}
+          onChange={(draggedOutline) => onChange(convertFromStage(draggedOutline, rotation, rect))}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { EditImagesScreen } from './screens/EditImagesScreen';
