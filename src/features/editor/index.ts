@@ -1,10 +1,19 @@
 export { DraftGuard } from './components/DraftGuard';
+export { DraftNotice } from './components/DraftNotice';
 export { DraftsProvider } from './components/DraftsProvider';
+export { PhotoChooser } from './components/library/PhotoChooser';
+export { PhotoProgressOverlay } from './components/PhotoProgressOverlay';
+export { DetailPickers } from './components/pickers/DetailPickers';
 export { useDraftServices } from './DraftServicesContext';
 export { useAddImages } from './hooks/useAddImages';
 export { useDraft } from './hooks/useDraft';
 export { useEditMemory } from './hooks/useEditMemory';
+export { useExclusiveMutate } from './hooks/useExclusiveMutate';
 export { useLeaveDraft } from './hooks/useLeaveDraft';
+export { useRecentPeople } from './hooks/useRecentPeople';
+export { DetailsScreen } from './screens/DetailsScreen';
+export { LibraryScreen } from './screens/LibraryScreen';
+export { SourceScreen } from './screens/SourceScreen';
 export { addCapturedImage, addPhotos, replaceCapturedImage } from './services/addImages';
 export { discardDraft } from './services/discardDraft';
 export {
@@ -15,4 +24,4 @@ export {
 } from './services/editDraft';
 export { saveDraft } from './services/saveDraft';
 export { startDraft, startEditDraft } from './services/startDraft';
-export type { Draft } from './types';
+export type { Draft, PickerField } from './types';

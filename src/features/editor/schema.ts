@@ -1,20 +1,11 @@
 import { z } from 'zod';
 
-import { editedImageSchema, idSchema, imageRoleSchema } from '@/features/images/schema';
+import { idSchema } from '@/features/images/schema';
+import { memoryDetailsSchema, memoryImageSchema } from '@/features/memories/schema';
 
-// A draft holds text as it was typed, so the limits of a saved memory do not apply here.
 const draftContentSchema = z.object({
-  details: z.object({
-    title: z.string(),
-    occasion: z.string().nullable(),
-    memoryDate: z.string().nullable(),
-    senders: z.array(z.string()),
-    recipients: z.array(z.string()),
-    tags: z.array(z.string()),
-    notes: z.string(),
-    treasured: z.boolean(),
-  }),
-  images: z.array(editedImageSchema.extend({ role: imageRoleSchema })),
+  details: memoryDetailsSchema,
+  images: z.array(memoryImageSchema),
 });
 
 export const draftSchema = z.object({

@@ -1,6 +1,7 @@
 import type { LimitFunction } from 'p-limit';
 import type { z } from 'zod';
 
+import type { MemoryDetails } from '@/features/memories/types';
 import type { PersistedStore } from '@/lib/persistedStore';
 import type { Services } from '@/lib/services/types';
 
@@ -28,8 +29,6 @@ export interface Progress {
 export type ProgressListener = (progress: Progress) => void;
 
 export interface ImportFailure {
-  /** The photo's index in the selection. */
-  index: number;
   fileName: string | null;
   error: unknown;
 }
@@ -40,3 +39,10 @@ export interface ImportResult {
   /** Photos that were left out because the draft was full. */
   overLimitCount: number;
 }
+
+/** The fields of MemoryDetails that hold names of labels. */
+export type LabelField = 'senders' | 'recipients' | 'tags' | 'occasion';
+
+export type PickerField = LabelField | 'memoryDate';
+
+export type DetailErrors = Partial<Record<keyof MemoryDetails, string>>;

@@ -4,10 +4,6 @@ const { formatCount, formatPhotoCount, formatPosition } = commonStrings;
 
 export const editorStrings = {
   cannotAddImages: 'No more images can be added',
-  exampleTakesNoImages:
-    'The example can’t take new images. Add a memory of your own to keep your photos.',
-  memoryDeleted: 'This memory has been deleted.',
-  formatImageLimit: (limit: number): string => `A memory can hold up to ${limit} images.`,
   formatPhotoProgress: (position: number, count: number): string =>
     `Photo ${formatPosition(position, count)}`,
 
@@ -25,7 +21,10 @@ export const editorStrings = {
   },
 
   library: {
-    opening: 'Opening your photos',
+    loading: 'Getting your photos',
+    chooseTitle: 'Choose your photos',
+    chooseMessage: 'Pick the front first, then any other sides.',
+    choosePhotos: 'Choose photos',
     importing: 'Adding photos',
     errorTitle: 'Your photos didn’t open',
     deniedTitle: 'Photo access is turned off',
@@ -41,10 +40,39 @@ export const editorStrings = {
       `You can choose up to ${formatPhotoCount(limit)}.`,
     formatAddedTitle: (count: number): string =>
       count === 0 ? 'No photos were added' : `${formatPhotoCount(count)} added`,
-    formatUnnamedPhoto: (position: number): string => `Photo ${position}`,
-    formatFailure: (names: string[], reason: string): string => `${names.join(', ')}: ${reason}`,
+    formatPhotoLabel: (position: number): string => `Photo ${position}`,
+    formatFailure: (fileName: string | null): string =>
+      `${fileName ? `“${fileName}”` : 'A photo'} couldn’t be added. Please try it again.`,
     formatLeftOut: (count: number): string =>
       `${formatCount(count, 'photo was', 'photos were')} left out.`,
+  },
+
+  details: {
+    newTitle: 'Details',
+    editTitle: 'Edit memory',
+    title: 'Title',
+    titlePlaceholder: 'What is it?',
+    notes: 'Notes',
+    notesPlaceholder: 'What would you like to remember about it?',
+    images: 'Images',
+    editImages: 'Edit images',
+    saveNew: 'Save memory',
+    saveChanges: 'Save changes',
+    saving: 'Saving your memory',
+    saveFailed: 'It isn’t saved yet. Your photos and details are still here.',
+    draftNotStored: 'Your latest changes will be lost if the app closes.',
+    savedAsNew: 'That memory had been deleted, so your new photos were saved as a new one.',
+  },
+
+  notice: {
+    continueNew: 'Continue your draft',
+    continueEdit: 'Continue your changes',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardNewMessage: 'Its photos and details will be removed from this app for good.',
+    discardEditMessage: 'The memory stays as it was last saved.',
+    formatShowMore: (count: number): string =>
+      `Show ${formatCount(count, 'more draft', 'more drafts')}`,
   },
 
   leave: {

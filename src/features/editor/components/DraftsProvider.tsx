@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { showError } from '@/lib/services/alerts';
 
 import { DraftServicesContext } from '../DraftServicesContext';
-import { importPendingPhotos } from '../services/pendingPhotos';
+import { importPendingPhotos } from '../services/pickPhotos';
 import { recoverDrafts } from '../services/recoverDrafts';
 import type { DraftServices } from '../types';
 
@@ -14,9 +14,9 @@ interface DraftsProviderProps {
 
 export function DraftsProvider({ services, children }: DraftsProviderProps): ReactNode {
   useEffect(() => {
-    importPendingPhotos(services).catch((error: unknown) => showError(services.alerts, error));
     // Recovery only frees space, and the next launch repeats it.
     recoverDrafts(services).catch((error: unknown) => console.warn('Draft recovery failed', error));
+    importPendingPhotos(services).catch((error: unknown) => showError(services.alerts, error));
   }, [services]);
 
   return <DraftServicesContext value={services}>{children}</DraftServicesContext>;

@@ -53,7 +53,7 @@ export function addPhotos(
         await appendImage(services, draftId, await importImage(services, photo));
         result.addedCount += 1;
       } catch (error) {
-        result.failures.push({ index, fileName: photo.fileName, error });
+        result.failures.push({ fileName: photo.fileName, error });
         if (isDiskFullError(error)) break;
       }
     }

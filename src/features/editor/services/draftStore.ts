@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { keyBy, omit } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { MemoryContent } from '@/features/memories/types';
@@ -6,13 +6,22 @@ import { loadPersistedStore } from '@/lib/persistedStore';
 import type { Services } from '@/lib/services/types';
 
 import { draftStateSchema } from '../schema';
-import type { Draft, DraftServices, DraftStore } from '../types';
+import type { Draft, DraftServices, DraftState, DraftStore } from '../types';
+import { hasChanges } from '../utils/draftContent';
+
+// A process that ends during a flow leaves its draft behind, even one that holds nothing.
+function omitUnchangedDrafts({ draftsById, pickerDraftId }: DraftState): DraftState {
+  const drafts = Object.values(draftsById).filter(
+    (draft) => hasChanges(draft) || draft.id === pickerDraftId,
+  );
+  return { draftsById: keyBy(drafts, ({ id }) => id), pickerDraftId };
+}
 
 export async function loadDraftStore({ keyValueStorage }: Services): Promise<DraftStore> {
   const store = await loadPersistedStore(keyValueStorage, {
     key: 'drafts',
     formatVersion: 1,
-    schema: draftStateSchema,
+    schema: draftStateSchema.transform(omitUnchangedDrafts),
     initialState: { draftsById: {}, pickerDraftId: null },
   });
   return { ...store, taskQueues: new Map(), pendingDetections: new Map() };

@@ -2,24 +2,30 @@ import { removeOrphanedFiles } from '@/features/images/services/removeOrphanedFi
 import { listReferencedImages } from '@/features/memories/services/listReferencedImages';
 
 import type { DraftServices } from '../types';
+import { hasChanges } from '../utils/draftContent';
 import { discardUnchangedDraft } from './discardDraft';
 import { enqueueDraftTask, listDrafts } from './draftStore';
 import { reconcileDraft } from './reconcileDraft';
 
-/**
- * Runs at launch and finishes what an ended process left: it drops the drafts that are empty or
- * already saved, then removes the files that no draft or memory refers to.
- */
-export async function recoverDrafts(services: DraftServices): Promise<void> {
-  const { pickerDraftId } = services.drafts.getState();
-  for (const { id } of listDrafts(services)) {
-    await enqueueDraftTask(services, id, () => reconcileDraft(services, id));
-    if (id !== pickerDraftId) await discardUnchangedDraft(services, id);
-  }
-
-  await removeOrphanedFiles(services, async () => {
+function removeUnreferencedFiles(services: DraftServices): Promise<void> {
+  return removeOrphanedFiles(services, async () => {
     // Drafts are read first: Save adds an image to the archive before it drops the draft.
     const draftImages = listDrafts(services).flatMap((draft) => draft.content.images);
     return [...draftImages, ...(await listReferencedImages(services))];
   });
+}
+
+async function dropSavedDrafts(services: DraftServices): Promise<void> {
+  for (const { id } of listDrafts(services).filter(hasChanges)) {
+    await enqueueDraftTask(services, id, () => reconcileDraft(services, id));
+    await discardUnchangedDraft(services, id);
+  }
+}
+
+/**
+ * Finishes what an ended process left: removes the files that no draft or memory refers to, and
+ * the drafts that are already saved. Call it at launch, before any import starts.
+ */
+export async function recoverDrafts(services: DraftServices): Promise<void> {
+  await Promise.all([removeUnreferencedFiles(services), dropSavedDrafts(services)]);
 }

@@ -1,7 +1,7 @@
 import { getMemory } from '@/features/memories/services/getMemory';
 import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
 
-import type { DraftServices } from '../types';
+import type { Draft, DraftServices } from '../types';
 import { EMPTY_CONTENT } from '../utils/draftContent';
 import { createMemoryDeletedError } from '../utils/draftErrors';
 import { enqueueDraftTask, findDraft, putDraft } from './draftStore';
@@ -39,4 +39,11 @@ export function startEditDraft(services: DraftServices, memoryId: string): Promi
     });
     return memoryId;
   });
+}
+
+/** Returns a kept draft, updated with what has changed in the archive since. */
+export async function resumeDraft(services: DraftServices, draftId: string): Promise<Draft> {
+  const draft = await enqueueDraftTask(services, draftId, () => reconcileDraft(services, draftId));
+  if (!draft) throw createMemoryDeletedError(draftId);
+  return draft;
 }

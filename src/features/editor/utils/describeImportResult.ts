@@ -1,21 +1,15 @@
-import { groupBy } from 'es-toolkit';
-
 import { MAX_IMAGE_COUNT } from '@/features/memories/schema';
 import { editorStrings } from '@/shared/strings/editor';
-import { getErrorMessage } from '@/shared/utils/errors';
+import { memoryStrings } from '@/shared/strings/memories';
+import { getErrorMessage, isDiskFullError, UserFacingError } from '@/shared/utils/errors';
 
 import type { ImportFailure, ImportResult } from '../types';
 
 const strings = editorStrings.library;
 
-function describeFailures(failures: ImportFailure[]): string[] {
-  const failuresByReason = groupBy(failures, ({ error }) => getErrorMessage(error));
-  return Object.entries(failuresByReason).map(([reason, group]) => {
-    const names = group.map(
-      ({ fileName, index }) => fileName ?? strings.formatUnnamedPhoto(index + 1),
-    );
-    return strings.formatFailure(names, reason);
-  });
+function describeFailure({ fileName, error }: ImportFailure): string {
+  const hasKnownCause = error instanceof UserFacingError || isDiskFullError(error);
+  return hasKnownCause ? getErrorMessage(error) : strings.formatFailure(fileName);
 }
 
 /** Returns the alert for an import that left photos out, or null when every photo was added. */
@@ -24,10 +18,10 @@ export function describeImportResult({
   failures,
   overLimitCount,
 }: ImportResult): { title: string; message: string } | null {
-  const paragraphs = describeFailures(failures);
+  const paragraphs = failures.map(describeFailure);
   if (overLimitCount > 0) {
     paragraphs.push(
-      `${editorStrings.formatImageLimit(MAX_IMAGE_COUNT)} ${strings.formatLeftOut(overLimitCount)}`,
+      `${memoryStrings.tooManyImages(MAX_IMAGE_COUNT)} ${strings.formatLeftOut(overLimitCount)}`,
     );
   }
   if (paragraphs.length === 0) return null;

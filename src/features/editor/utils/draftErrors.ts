@@ -1,12 +1,12 @@
 import { MAX_IMAGE_COUNT } from '@/features/memories/schema';
-import { editorStrings } from '@/shared/strings/editor';
+import { memoryStrings } from '@/shared/strings/memories';
 import { UserFacingError } from '@/shared/utils/errors';
 
 import type { Draft } from '../types';
 import { getRemainingImageCount } from './draftContent';
 
 export function createMemoryDeletedError(memoryId: string): UserFacingError {
-  return new UserFacingError(`No memory has memoryId ${memoryId}`, editorStrings.memoryDeleted);
+  return new UserFacingError(`No memory has memoryId ${memoryId}`, memoryStrings.memoryDeleted);
 }
 
 /** The example never syncs, so a photo added to it would have no second copy. */
@@ -14,7 +14,7 @@ export function assertNotExample(draft: Draft): void {
   if (draft.isExample) {
     throw new UserFacingError(
       `isExample of draft ${draft.id} is true; expected false`,
-      editorStrings.exampleTakesNoImages,
+      memoryStrings.exampleTakesNoImages,
     );
   }
 }
@@ -24,7 +24,7 @@ export function assertCanAddImage(draft: Draft): void {
   if (getRemainingImageCount(draft) === 0) {
     throw new UserFacingError(
       `imageCount is ${draft.content.images.length}; expected fewer than ${MAX_IMAGE_COUNT}`,
-      editorStrings.formatImageLimit(MAX_IMAGE_COUNT),
+      memoryStrings.tooManyImages(MAX_IMAGE_COUNT),
     );
   }
 }

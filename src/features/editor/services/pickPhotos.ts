@@ -1,4 +1,5 @@
 import { showMessage } from '@/lib/services/alerts';
+import type { PickedPhoto } from '@/lib/services/photoLibrary';
 
 import type { DraftServices } from '../types';
 import { describeImportResult } from '../utils/describeImportResult';
@@ -7,12 +8,18 @@ import { discardUnchangedDraft } from './discardDraft';
 import { findDraft } from './draftStore';
 import { startDraft } from './startDraft';
 
-/** Records which draft the system picker is open for, in case Android ends the app behind it. */
-export function setPickerDraftId(
-  { drafts }: DraftServices,
-  pickerDraftId: string | null,
-): Promise<void> {
-  return drafts.saveState({ pickerDraftId });
+/** Opens the system picker. `draftId` is stored first, in case Android ends the app behind it. */
+export async function pickPhotos(
+  { drafts, photoLibrary }: DraftServices,
+  draftId: string | null,
+  selectionLimit: number,
+): Promise<PickedPhoto[]> {
+  await drafts.saveState({ pickerDraftId: draftId });
+  try {
+    return await photoLibrary.pickPhotos(selectionLimit);
+  } finally {
+    await drafts.saveState({ pickerDraftId: null });
+  }
 }
 
 /** Runs at launch: adds a selection that outlived the app to the draft that it was made for. */
@@ -26,7 +33,7 @@ export async function importPendingPhotos(services: DraftServices): Promise<void
     if (report) await showMessage(services.alerts, report.title, report.message);
   }
   if (pickerDraftId !== null) {
-    await setPickerDraftId(services, null);
+    await services.drafts.saveState({ pickerDraftId: null });
     await discardUnchangedDraft(services, pickerDraftId);
   }
 }

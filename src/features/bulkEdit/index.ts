@@ -1,0 +1,1 @@
+export { BulkEditBar } from './components/BulkEditBar';

@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { validateDetails } from '@/features/memories/utils/validateDetails';
+import { Button } from '@/shared/components/Button';
+import { Chip } from '@/shared/components/Chip';
+import { FieldError } from '@/shared/components/FieldError';
+import { SegmentedTabs } from '@/shared/components/SegmentedTabs';
+import { Sheet } from '@/shared/components/Sheet';
+import { commonStrings } from '@/shared/strings/common';
+import { pickerStrings } from '@/shared/strings/pickers';
+import { spacing } from '@/shared/theme/tokens';
+
+import { useToday } from '../../hooks/useToday';
+import {
+  createPickerState,
+  getPickedDate,
+  selectCell,
+  selectPrecision,
+  type DatePickerState,
+} from '../../utils/datePicker';
+import { DateGrid } from './DateGrid';
+import { DatePageHeader } from './DatePageHeader';
+
+const strings = pickerStrings.date;
+const PRECISION_OPTIONS = (['day', 'month', 'year'] as const).map((value) => ({
+  value,
+  label: strings.precisions[value],
+}));
+
+interface DatePickerSheetProps {
+  visible: boolean;
+  date: string | null;
+  /** Receives null for "I don’t know". The caller closes the sheet. */
+  onDone: (date: string | null) => void;
+  onCancel: () => void;
+}
+
+export function DatePickerSheet({
+  visible,
+  date,
+  onDone,
+  onCancel,
+}: DatePickerSheetProps): ReactNode {
+  const today = useToday();
+  const [editedState, setEditedState] = useState<DatePickerState | null>(null);
+  const state = editedState ?? createPickerState(date, today);
+  const pickedDate = getPickedDate(state);
+  const error = validateDetails({ memoryDate: pickedDate }, today).memoryDate;
+
+  const footer = (
+    <>
+      {error !== undefined && <FieldError message={error} />}
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          label={strings.unknown}
+          onPress={() => onDone(null)}
+          style={styles.button}
+        />
+        <Button
+          label={commonStrings.done}
+          disabled={pickedDate === null || error !== undefined}
+          onPress={() => onDone(pickedDate)}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      title={strings.title}
+      action={<Chip label={strings.today} onPress={() => onDone(today)} />}
+      footer={footer}
+      onClose={onCancel}
+      onDismissed={() => setEditedState(null)}
+    >
+      <SegmentedTabs
+        options={PRECISION_OPTIONS}
+        value={state.precision}
+        onChange={(precision) => setEditedState(selectPrecision(state, precision))}
+      />
+      <DatePageHeader state={state} today={today} onChange={setEditedState} />
+      <DateGrid
+        state={state}
+        today={today}
+        onSelect={(cellDate) => setEditedState(selectCell(state, cellDate))}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.xs },
+  button: { flex: 1 },
+});
