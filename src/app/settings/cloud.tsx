@@ -1,0 +1,1 @@
+export { CloudAccountScreen as default } from '@/features/sync';

@@ -1,0 +1,1 @@
+export { ChangeConnectionScreen as default } from '@/features/sync';
