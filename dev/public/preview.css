@@ -1,0 +1,70 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+* {
+  scrollbar-width: none;
+  -webkit-tap-highlight-color: transparent;
+}
+input,
+textarea {
+  outline: none;
+}
+
+/* The stand-in for the system alert. */
+.alert-backdrop {
+  position: fixed;
+  inset: 0;
+  z-index: 100000;
+  display: grid;
+  place-items: center;
+  background: rgb(0 0 0 / 35%);
+  color-scheme: light dark;
+}
+.alert {
+  box-sizing: border-box;
+  width: 290px;
+  max-height: 90%;
+  overflow: auto;
+  padding-top: 20px;
+  border-radius: 18px;
+  background: light-dark(#fffcf6, #2d333c);
+  color: light-dark(#2b3d50, #ece7dd);
+  font:
+    14px/19px Inter_400Regular,
+    sans-serif;
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+.alert h2 {
+  margin: 0 18px 6px;
+  font:
+    17px/22px Inter_600SemiBold,
+    sans-serif;
+}
+.alert p {
+  margin: 0 18px 18px;
+  white-space: pre-line;
+}
+.alert button {
+  display: block;
+  width: 100%;
+  min-height: 46px;
+  border: 0;
+  border-top: 1px solid light-dark(#e2dacb, #454d59);
+  background: none;
+  color: inherit;
+  font:
+    16px Inter_500Medium,
+    sans-serif;
+  cursor: pointer;
+}
+.alert button.destructive {
+  color: light-dark(#b3261e, #f2b8b5);
+}

@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+
+import type { MemoryQuery } from '@/features/memories/types';
+import { Chip } from '@/shared/components/Chip';
+import { IconButton } from '@/shared/components/IconButton';
+import { commonStrings } from '@/shared/strings/common';
+
+interface PlayMontageButtonProps {
+  query: MemoryQuery;
+  /** Names the set in the player. */
+  title: string;
+  variant?: 'pill' | 'icon';
+}
+
+export function PlayMontageButton({
+  query,
+  title,
+  variant = 'pill',
+}: PlayMontageButtonProps): ReactNode {
+  const router = useRouter();
+  const buttonProps = {
+    label: commonStrings.playMontage,
+    accessibilityHint: title,
+    onPress: () =>
+      router.navigate({ pathname: '/montage', params: { query: JSON.stringify(query), title } }),
+  };
+
+  if (variant === 'icon') return <IconButton icon={CirclePlay} {...buttonProps} />;
+  return <Chip icon={Play} isIconFilled {...buttonProps} />;
+}

@@ -1,0 +1,1 @@
+export { PlayMontageButton } from './components/PlayMontageButton';

@@ -1,0 +1,3 @@
+export { InterfaceProviders } from './components/InterfaceProviders';
+export { LaunchGate } from './components/LaunchGate';
+export { RecoveryScreen } from './screens/RecoveryScreen';
