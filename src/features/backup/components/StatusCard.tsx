@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { FannedCards } from '@/shared/components/FannedCards';
+import type { IconComponent } from '@/shared/components/Icon';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { spacing } from '@/shared/theme/tokens';
+
+// In a shorter window, the illustration would push the button out of view.
+const MIN_ILLUSTRATED_HEIGHT = 620;
+
+interface StatusCardProps {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  /** Controls for the next step. */
+  children?: ReactNode;
+}
+
+/** The one prominent element of the Backup and Restore screens. */
+export function StatusCard({ icon, title, message, children }: StatusCardProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  useAnnouncement(title);
+  return (
+    <Card size="large" style={styles.card}>
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <FannedCards icon={icon} />}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </View>
+      {children && <View style={styles.controls}>{children}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xl, marginBottom: spacing.xs },
+  texts: { width: '100%', maxWidth: 400, gap: spacing.xxs },
+  controls: { width: '100%', maxWidth: 400, gap: spacing.xs },
+});

@@ -1,0 +1,70 @@
+import { memoize } from 'es-toolkit';
+
+import type { MemoryRecord } from '@/features/memories/records/types';
+
+import type { BackupRoot, MemoryDocument, ServicesWithBackup } from '../../types';
+import { getGroupName, getMemoryDirectoryName } from '../../utils/backupNames';
+import { findGroupUri, type CatalogRow } from '../catalog';
+import type { OutputDirectory } from '../directory/addFile';
+import { ensureDirectory, listBackupEntries } from '../directory/listEntries';
+import { readDocuments } from '../directory/readDocuments';
+
+type Location = Pick<CatalogRow, 'parentUri' | 'directoryUri' | 'relativePath' | 'checksums'>;
+
+export interface MemoryDirectory extends OutputDirectory, Omit<Location, 'directoryUri'> {
+  areNamesVisible: boolean;
+  /** The versions of the memory that are already there. */
+  documents: MemoryDocument[];
+}
+
+export type MemoryDirectoryOpener = (
+  record: MemoryRecord,
+  row: CatalogRow | undefined,
+) => Promise<MemoryDirectory>;
+
+/** Returns a function that opens a memory's directory, and creates it if `row` is undefined. */
+export function createDirectoryOpener(
+  { database, externalStorage }: ServicesWithBackup,
+  root: BackupRoot,
+): MemoryDirectoryOpener {
+  const openGroup = memoize(async (groupName: string) => {
+    const uri =
+      (await findGroupUri(database, root.uri, groupName)) ??
+      (await ensureDirectory(externalStorage, root.uri, groupName)).uri;
+    const { directories } = await listBackupEntries(externalStorage, uri);
+    return { uri, directoriesByName: new Map(directories.map((entry) => [entry.name, entry])) };
+  });
+
+  async function createLocation(record: MemoryRecord): Promise<Location> {
+    const groupName = getGroupName(record);
+    const name = getMemoryDirectoryName(record);
+    const group = await openGroup(groupName);
+    // It exists without a catalog row when its document is missing or damaged.
+    const { uri } =
+      group.directoriesByName.get(name) ?? (await externalStorage.createDirectory(group.uri, name));
+    return {
+      parentUri: group.uri,
+      directoryUri: uri,
+      relativePath: `${groupName}/${name}`,
+      checksums: {},
+    };
+  }
+
+  return async (record, row) => {
+    const { parentUri, directoryUri, relativePath, checksums } =
+      row ?? (await createLocation(record));
+    const { files } = await listBackupEntries(externalStorage, directoryUri);
+    const { documents } = await readDocuments(externalStorage, files, relativePath);
+    return {
+      uri: directoryUri,
+      parentUri,
+      relativePath,
+      checksums,
+      files,
+      areNamesVisible: root.areNamesVisible,
+      documents: documents
+        .filter((document) => document.kind === 'memory')
+        .filter((document) => document.record.id === record.id),
+    };
+  };
+}
