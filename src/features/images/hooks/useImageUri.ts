@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/lib/services/ServicesContext';
 
-import { ensureImageFile } from '../services/ensureImageFile';
+import { getImageUri } from '../services/getImageUri';
 import type { DisplayedImage, ImageResolution } from '../types';
 import { getCopyPath } from '../utils/imagePaths';
 
@@ -14,8 +14,7 @@ export function useImageUri(
   const services = useServices();
   return useQuery({
     queryKey: ['imageUri', getCopyPath(image, resolution)],
-    queryFn: async ({ signal }) =>
-      services.files.getUri(await ensureImageFile(services, image, resolution, signal)),
+    queryFn: ({ signal }) => getImageUri(services, image, resolution, signal),
     enabled: image.hasOriginal !== false,
   });
 }

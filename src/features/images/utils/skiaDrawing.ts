@@ -31,7 +31,7 @@ export interface Drawing {
 }
 
 /** The caller disposes the result. */
-export function decodeSkiaImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
+function decodeSkiaImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
   'worklet';
   const data = skia.Data.fromBytes(bytes);
   const image = skia.Image.MakeImageFromEncoded(data);

@@ -1,0 +1,96 @@
+import { delay } from 'es-toolkit';
+
+import { createTestServices, listStoredFiles } from '@test/createTestServices';
+import { drawQuadrants, importFixture } from '@test/imageFixtures';
+
+import { rotateClockwise } from '../utils/imageEdits';
+import { getOriginalPath, getRenderedPath, getThumbnailPath } from '../utils/imagePaths';
+import { deleteImageFiles, deleteOutdatedCopies } from './deleteImageFiles';
+import { ensureImageFile, ensureRenderedCopy, ensureThumbnail } from './ensureImageFile';
+import { removeOrphanedFiles } from './removeOrphanedFiles';
+
+let services;
+let image;
+let rotatedImage;
+
+async function renderCopies(editedImage) {
+  await ensureRenderedCopy(services, editedImage);
+  await ensureThumbnail(services, editedImage);
+  return editedImage;
+}
+
+async function addImage() {
+  return renderCopies(await importFixture(services, drawQuadrants().jpeg()));
+}
+
+function listPaths(editedImage) {
+  return [getThumbnailPath, getOriginalPath, getRenderedPath].map((getPath) =>
+    getPath(editedImage),
+  );
+}
+
+beforeEach(async () => {
+  services = await createTestServices();
+  image = await addImage();
+  rotatedImage = await renderCopies({ ...image, edits: rotateClockwise(image.edits) });
+});
+
+describe('deleteImageFiles', () => {
+  it('deletes every file of the given images and none of the others', async () => {
+    await ensureImageFile(services, image, 'preview');
+    const otherImage = await addImage();
+
+    await deleteImageFiles(services, [image.id]);
+
+    expect(listStoredFiles(services)).toEqual(listPaths(otherImage));
+  });
+});
+
+describe('deleteOutdatedCopies', () => {
+  it('keeps only the original and the copies of the given edits', async () => {
+    await ensureImageFile(services, image, 'preview');
+
+    await deleteOutdatedCopies(services, [rotatedImage]);
+
+    expect(listStoredFiles(services)).toEqual(listPaths(rotatedImage));
+  });
+});
+
+describe('removeOrphanedFiles', () => {
+  it('deletes unreferenced images, outdated copies and stale temporary files', async () => {
+    await addImage();
+    await services.files.writeBytes('cache/imageWork/interrupted.tmp', new Uint8Array(1));
+
+    await removeOrphanedFiles(services, async () => [image]);
+
+    expect(listStoredFiles(services)).toEqual(listPaths(image));
+  });
+
+  it('keeps the copies of both the saved and the draft edits of an image', async () => {
+    const expectedPaths = listStoredFiles(services);
+
+    await removeOrphanedFiles(services, async () => [image, rotatedImage]);
+
+    expect(listStoredFiles(services)).toEqual(expectedPaths);
+  });
+
+  it('deletes nothing when the references cannot be read', async () => {
+    const expectedPaths = listStoredFiles(services);
+
+    const removal = removeOrphanedFiles(services, () => Promise.reject(new Error('SQLITE_IOERR')));
+
+    await expect(removal).rejects.toThrow('SQLITE_IOERR');
+    expect(listStoredFiles(services)).toEqual(expectedPaths);
+  });
+
+  it('keeps an image that is imported after the references were read', async () => {
+    const removal = removeOrphanedFiles(services, () => delay(200).then(() => []));
+
+    const [newImage] = await Promise.all([
+      importFixture(services, drawQuadrants().jpeg()),
+      removal,
+    ]);
+
+    expect(listStoredFiles(services)).toEqual([getOriginalPath(newImage)]);
+  });
+});
