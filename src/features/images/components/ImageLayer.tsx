@@ -11,6 +11,7 @@ interface ImageLayerProps {
   image: DisplayedImage;
   resolution: ImageResolution;
   accessibilityLabel?: string;
+  isZoomable?: boolean;
   /** Shown when there is no file to show. */
   fallback?: ReactNode;
 }
@@ -20,6 +21,7 @@ export function ImageLayer({
   image,
   resolution,
   accessibilityLabel,
+  isZoomable,
   fallback,
 }: ImageLayerProps): ReactNode {
   const { data: uri, isError, refetch } = useImageUri(image, resolution);
@@ -40,6 +42,7 @@ export function ImageLayer({
       recyclingKey={image.id}
       // A disk cache would keep copies of a deleted memory.
       cachePolicy="memory"
+      allowDownscaling={!isZoomable}
       transition={durationsMs.short}
       accessible={accessibilityLabel !== undefined}
       accessibilityLabel={accessibilityLabel ?? ''}

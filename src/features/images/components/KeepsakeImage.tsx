@@ -19,6 +19,8 @@ interface KeepsakeImageProps {
   maxWidth: number;
   maxHeight: number;
   accessibilityLabel?: string;
+  /** Decodes the rendered copy at full size, so that it stays sharp when it is enlarged. */
+  isZoomable?: boolean;
 }
 
 /** A whole keepsake in its own proportions. It has its final size before any file has loaded. */
@@ -28,20 +30,23 @@ export function KeepsakeImage({
   maxWidth,
   maxHeight,
   accessibilityLabel,
+  isZoomable,
 }: KeepsakeImageProps): ReactNode {
   const styles = useStyles(themedStyles);
   const size = fitSize(getEditedSize(image), { width: maxWidth, height: maxHeight });
   const isCompact = Math.min(size.width, size.height) < MIN_LABELED_PLACEHOLDER_EDGE;
 
   return (
-    <View style={[styles.paper, size]}>
+    <View style={[styles.paper, !isZoomable && styles.rounded, size]}>
       <ImageLayer
         image={image}
         resolution="thumbnail"
         accessibilityLabel={accessibilityLabel}
         fallback={<ImagePlaceholder image={image} isCompact={isCompact} />}
       />
-      {resolution === 'rendered' && <ImageLayer image={image} resolution="rendered" />}
+      {resolution === 'rendered' && (
+        <ImageLayer image={image} resolution="rendered" isZoomable={isZoomable} />
+      )}
     </View>
   );
 }
@@ -49,8 +54,8 @@ export function KeepsakeImage({
 const themedStyles = createThemedStyles((colors) => ({
   paper: {
     overflow: 'hidden',
-    borderRadius: radii.keepsake,
     backgroundColor: colors.surface,
     boxShadow: shadows.keepsake,
   },
+  rounded: { borderRadius: radii.keepsake },
 }));
