@@ -1,0 +1,2 @@
+export { PeopleScreen } from './screens/PeopleScreen';
+export { PersonScreen } from './screens/PersonScreen';

@@ -1,0 +1,6 @@
+import type { LabelSummary, SavedImage } from '@/features/memories/types';
+
+export interface PersonSummary extends LabelSummary {
+  /** The covers of the person's newest memories. */
+  covers: SavedImage[];
+}

@@ -1,0 +1,62 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+
+import type { TileLayout } from '@/features/memories';
+import { useSplitView } from '@/features/memoryDetail';
+import { useArchiveQuery } from '@/lib/query/useArchiveQuery';
+
+import { getWindowStartIndex, readTimelineWindow } from '../services/readTimelineWindow';
+import type { TimelineRow, TimelineWindow } from '../types';
+
+interface TimelineScroll {
+  /** The memories around the visible rows. */
+  windowQuery: UseQueryResult<TimelineWindow>;
+  /** For the list's `onScroll`. */
+  updatePosition: () => void;
+  scrollToRow: (rowIndex: number) => void;
+}
+
+/** Reads the memories at the scroll position, and keeps that position when the tiles resize. */
+export function useTimelineScroll(
+  listRef: RefObject<FlashListRef<TimelineRow> | null>,
+  rows: TimelineRow[],
+  { tileWidth }: TileLayout,
+): TimelineScroll {
+  const { activeMemoryId } = useSplitView();
+  const firstVisibleIndex = useRef(0);
+  const [startIndex, setStartIndex] = useState(0);
+  const windowQuery = useArchiveQuery(
+    ['timelineWindow', startIndex],
+    (services) => readTimelineWindow(services, startIndex),
+    { placeholderData: keepPreviousData },
+  );
+
+  function moveWindowToRow(rowIndex: number): void {
+    firstVisibleIndex.current = rows[rowIndex]?.startIndex ?? 0;
+    setStartIndex(getWindowStartIndex(firstVisibleIndex.current));
+  }
+
+  function scrollToRow(rowIndex: number, viewPosition = 0): void {
+    moveWindowToRow(rowIndex);
+    void listRef.current?.scrollToIndex({ index: rowIndex, viewPosition, animated: false });
+  }
+
+  const restorePosition = useEffectEvent(() => {
+    if (!windowQuery.data) return;
+    const activeOffset = windowQuery.data.memories.findIndex(({ id }) => id === activeMemoryId);
+    const hasActiveTile = activeOffset >= 0;
+    const anchorIndex = hasActiveTile
+      ? windowQuery.data.startIndex + activeOffset
+      : firstVisibleIndex.current;
+    const rowIndex = rows.findLastIndex((row) => row.startIndex <= anchorIndex);
+    if (rows[rowIndex]?.startIndex > 0) scrollToRow(rowIndex, hasActiveTile ? 0.5 : 0);
+  });
+  useEffect(() => restorePosition(), [tileWidth]);
+
+  return {
+    windowQuery,
+    updatePosition: () => moveWindowToRow(listRef.current?.getFirstVisibleIndex() ?? 0),
+    scrollToRow,
+  };
+}
