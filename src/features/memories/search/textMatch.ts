@@ -1,20 +1,20 @@
-import type { SqlValue } from '@/lib/database/types';
 import { getQueryTerms } from '@/shared/utils/tokenizeText';
 
-interface SqlFragment {
-  sql: string;
-  parameters: SqlValue[];
-}
+import type { SqlFragment } from '../tables/sql';
 
 /** Expressions over the `memories` table. */
-export interface TextMatch {
+interface TextMatch {
   condition: SqlFragment;
   /** Higher is better. Valid only for rows that satisfy `condition`. */
   score: SqlFragment;
 }
 
-const MATCH_CONDITION = 'memories.rowId IN (SELECT rowid FROM searchIndex(?))';
-const TERM_SCORE = `CASE WHEN ${MATCH_CONDITION} THEN 3 WHEN ${MATCH_CONDITION} THEN 2 ELSE 1 END`;
+const IS_MATCH = 'memories.rowId IN (SELECT rowid FROM searchIndex(?))';
+const TERM_SCORE = `CASE WHEN ${IS_MATCH} THEN 3 WHEN ${IS_MATCH} THEN 2 ELSE 1 END`;
+
+/** Exceeds any sum of term scores, so that a memory with more of the terms ranks higher. */
+const MATCHED_TERM_SCORE = 1000;
+const OPTIONAL_TERM_SCORE = `iif(${IS_MATCH}, ${MATCHED_TERM_SCORE} + ${TERM_SCORE}, 0)`;
 
 // A term holds only letters, marks and digits, so it cannot close the quotes.
 function createPrefixQuery(term: string): string {
@@ -23,13 +23,25 @@ function createPrefixQuery(term: string): string {
 
 /** Matches the memories that hold every term of `text`. Returns null when `text` has no terms. */
 export function buildTextMatch(text = ''): TextMatch | null {
-  const prefixQueries = getQueryTerms(text).map(createPrefixQuery);
-  if (prefixQueries.length === 0) return null;
+  const queries = getQueryTerms(text).map(createPrefixQuery);
+  if (queries.length === 0) return null;
   return {
-    condition: { sql: MATCH_CONDITION, parameters: [prefixQueries.join(' AND ')] },
+    condition: { sql: IS_MATCH, parameters: [queries.join(' AND ')] },
     score: {
-      sql: `(${prefixQueries.map(() => TERM_SCORE).join(' + ')})`,
-      parameters: prefixQueries.flatMap((query) => [`title:${query}`, `labels:${query}`]),
+      sql: `(${queries.map(() => TERM_SCORE).join(' + ')})`,
+      parameters: queries.flatMap((query) => [`title:${query}`, `labels:${query}`]),
+    },
+  };
+}
+
+/** Matches the memories that hold any of `terms`, which must not be empty. */
+export function buildPartialMatch(terms: string[]): TextMatch {
+  const queries = terms.map(createPrefixQuery);
+  return {
+    condition: { sql: IS_MATCH, parameters: [queries.join(' OR ')] },
+    score: {
+      sql: `(${queries.map(() => OPTIONAL_TERM_SCORE).join(' + ')})`,
+      parameters: queries.flatMap((query) => [query, `title:${query}`, `labels:${query}`]),
     },
   };
 }

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LargeTitle } from '@/shared/components/LargeTitle';
+import { SearchField } from '@/shared/components/SearchField';
+import { commonStrings } from '@/shared/strings/common';
+import { searchStrings } from '@/shared/strings/search';
+
+const MAX_QUERY_LENGTH = 200;
+
+interface SearchHeaderProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+  /** The filter chips. */
+  children: ReactNode;
+}
+
+export function SearchHeader({
+  text,
+  onChangeText,
+  onSubmit,
+  children,
+}: SearchHeaderProps): ReactNode {
+  return (
+    <View>
+      <LargeTitle title={commonStrings.tabs.search} />
+      <SearchField
+        label={searchStrings.fieldLabel}
+        placeholder={searchStrings.placeholder}
+        maxLength={MAX_QUERY_LENGTH}
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+      />
+      {children}
+    </View>
+  );
+}
