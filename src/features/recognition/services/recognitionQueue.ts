@@ -1,0 +1,64 @@
+import type { Services } from '@/lib/services/types';
+import { createEmitter } from '@/shared/utils/createEmitter';
+
+import { findPendingImage, recognizeImage } from './recognizeImage';
+
+// Each change event refetches every screen. A re-run can last hours and seldom changes the text.
+const FIRST_RUN_EMIT_INTERVAL_MS = 1000;
+const RERUN_EMIT_INTERVAL_MS = 30_000;
+
+/** Recognises pending images one at a time, until none is left or `signal` is aborted. */
+export async function recognizePendingImages(
+  services: Services,
+  signal?: AbortSignal,
+): Promise<void> {
+  const silentServices = { ...services, archiveChanges: createEmitter() };
+  let emittedAt = services.getCurrentTime();
+  let hasUnemittedChange = false;
+
+  while (!signal?.aborted) {
+    const image = await findPendingImage(services);
+    if (!image) break;
+    await recognizeImage(silentServices, image);
+    hasUnemittedChange = true;
+
+    const intervalMs = image.hasText ? RERUN_EMIT_INTERVAL_MS : FIRST_RUN_EMIT_INTERVAL_MS;
+    if (services.getCurrentTime() - emittedAt >= intervalMs) {
+      services.archiveChanges.emit();
+      emittedAt = services.getCurrentTime();
+      hasUnemittedChange = false;
+    }
+  }
+  if (hasUnemittedChange) services.archiveChanges.emit();
+}
+
+/**
+ * Recognises pending images now and after each archive change, until the returned function is
+ * called. A database error goes to `onError` and pauses the queue until the next change.
+ */
+export function startRecognitionQueue(
+  services: Services,
+  onError: (error: unknown) => void,
+): () => void {
+  const abortController = new AbortController();
+  let isRunning = false;
+  let isRunRequested = false;
+
+  async function runQueue(): Promise<void> {
+    isRunRequested = true;
+    if (isRunning) return;
+    isRunning = true;
+    while (isRunRequested) {
+      isRunRequested = false;
+      await recognizePendingImages(services, abortController.signal).catch(onError);
+    }
+    isRunning = false;
+  }
+
+  const unsubscribe = services.archiveChanges.subscribe(() => void runQueue());
+  void runQueue();
+  return () => {
+    unsubscribe();
+    abortController.abort();
+  };
+}
