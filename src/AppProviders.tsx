@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupProvider } from '@/features/backup';
 import { DraftsProvider } from '@/features/editor';
 import { SyncProvider } from '@/features/sync';
 import { ArchiveQueryProvider } from '@/lib/query/ArchiveQueryProvider';
@@ -18,7 +19,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     <ServicesContext value={services}>
       <ArchiveQueryProvider>
         <DraftsProvider services={services}>
-          <SyncProvider services={services}>{children}</SyncProvider>
+          <SyncProvider services={services}>
+            <BackupProvider services={services}>{children}</BackupProvider>
+          </SyncProvider>
         </DraftsProvider>
       </ArchiveQueryProvider>
     </ServicesContext>

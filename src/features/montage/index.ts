@@ -1,1 +1,3 @@
 export { PlayMontageButton } from './components/PlayMontageButton';
+export { MontageSpeedSheet } from './components/MontageSpeedSheet';
+export { MontageScreen } from './screens/MontageScreen';

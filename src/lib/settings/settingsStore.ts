@@ -8,6 +8,7 @@ import {
 
 export const MIN_MONTAGE_SECONDS = 2;
 export const MAX_MONTAGE_SECONDS = 10;
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export const settingsSchema = z.object({
   syncEnabled: z.boolean().default(true),
@@ -15,7 +16,7 @@ export const settingsSchema = z.object({
   /** The field timestamp of `montageSeconds`, the only setting that syncs. */
   montageSecondsUpdatedAt: z.number().default(0),
   exampleOffered: z.boolean().default(false),
-  appearance: z.enum(['system', 'light', 'dark']).default('system'),
+  appearance: z.enum(APPEARANCES).default('system'),
   /** Newest first. */
   recentSearches: z.array(z.object({ query: z.string(), searchedAt: z.number() })).default([]),
 });

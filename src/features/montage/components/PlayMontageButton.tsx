@@ -21,11 +21,12 @@ export function PlayMontageButton({
   variant = 'pill',
 }: PlayMontageButtonProps): ReactNode {
   const router = useRouter();
+  // The router percent-decodes a parameter twice, which would alter search text such as "%22".
+  const queryJson = JSON.stringify(query).replaceAll('%', '\\u0025');
   const buttonProps = {
     label: commonStrings.playMontage,
     accessibilityHint: title,
-    onPress: () =>
-      router.navigate({ pathname: '/montage', params: { query: JSON.stringify(query), title } }),
+    onPress: () => router.navigate({ pathname: '/montage', params: { query: queryJson, title } }),
   };
 
   if (variant === 'icon') return <IconButton icon={CirclePlay} {...buttonProps} />;

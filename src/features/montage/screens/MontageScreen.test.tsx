@@ -1,0 +1,83 @@
+import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { AppState } from 'react-native';
+
+import { addMemory, storeStubImages } from '@test/archiveFixtures';
+import { createTestServices } from '@test/createTestServices';
+import { createSavedMemory } from '@test/editor/draftFixtures';
+import { playImage } from '@test/playImage';
+import { pressButton, renderApp } from '@test/renderApp';
+
+import { MontageScreen } from './MontageScreen';
+
+let services;
+
+const openMontage = () => renderApp(services, '/montage?title=Gallery&query={}');
+
+beforeEach(async () => {
+  services = await createTestServices();
+  await createSavedMemory(services, 2, { title: 'Robin', memoryDate: '1987-12' });
+});
+
+it('captions an image with its date at the stored precision', async () => {
+  await openMontage();
+
+  expect(await screen.findByText('December 1987')).toBeOnTheScreen();
+});
+
+it('plays at the default speed of the settings', async () => {
+  await services.settings.saveState({ montageSeconds: 2 });
+  await openMontage();
+
+  await playImage('Robin', 2000);
+
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});
+
+it('replays from the first image after the end', async () => {
+  await openMontage();
+  await pressButton('Next photo');
+  await pressButton('Next photo');
+
+  await pressButton('Replay');
+
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+it('does not advance in the background', async () => {
+  await openMontage();
+  await screen.findByText('1 of 2');
+  const [, handleChange] = AppState.addEventListener.mock.lastCall;
+  act(() => handleChange('background'));
+
+  await playImage('Robin', 10_000);
+
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+it('lets the screen sleep once paused', async () => {
+  const releaseScreen = jest.fn();
+  services.keepScreenAwake = () => releaseScreen;
+  await openMontage();
+
+  await pressButton('Pause');
+
+  expect(releaseScreen).toHaveBeenCalledTimes(1);
+});
+
+it('shows a labelled placeholder for an unreadable image', async () => {
+  await addMemory(services, { title: 'Damaged' });
+  await openMontage();
+
+  expect(await screen.findByLabelText(/unavailable|missing/i)).toBeOnTheScreen();
+});
+
+it('mounts at most three images', async () => {
+  await addMemory(services, {}, await storeStubImages(services, 20));
+  await createSavedMemory(services, 5, { title: 'Garden' });
+  await openMontage();
+
+  await screen.findByLabelText('Garden');
+
+  expect(screen.UNSAFE_getByType(MontageScreen).findAllByType(Image)).toHaveLength(3);
+});

@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { addExample } from '@/features/memories/services/addExample';
+import { getExampleId } from '@/features/memories/services/getExampleId';
+import { useArchiveQuery } from '@/lib/query/useArchiveQuery';
+import { useServices } from '@/lib/services/ServicesContext';
+import { useSetting } from '@/lib/settings/useSetting';
+import { ListRow } from '@/shared/components/ListRow';
+import { settingsStrings } from '@/shared/strings/settings';
+
+/** Offers the example once the welcome card no longer does. */
+export function ExampleRow(): ReactNode {
+  const services = useServices();
+  const router = useRouter();
+  const wasOffered = useSetting('exampleOffered');
+  const { data: exampleId } = useArchiveQuery(['exampleId'], getExampleId);
+  const { mutate: showExample, isPending } = useMutation({
+    mutationFn: () => addExample(services),
+    onSuccess: (memoryId) => router.navigate(`/memory/${memoryId}`),
+  });
+
+  if (!wasOffered || exampleId !== null) return null;
+  return (
+    <ListRow
+      title={settingsStrings.showExample}
+      subtitle={settingsStrings.exampleHint}
+      hasChevron
+      disabled={isPending}
+      onPress={() => showExample()}
+    />
+  );
+}

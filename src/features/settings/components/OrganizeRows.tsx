@@ -1,0 +1,30 @@
+import { useRouter, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/shared/components/ListRow';
+import { settingsStrings } from '@/shared/strings/settings';
+
+import { useManagedLabels, type ManagedLabelKind } from '../hooks/useManagedLabels';
+
+function LabelsRow({ kind, href }: { kind: ManagedLabelKind; href: Href }): ReactNode {
+  const router = useRouter();
+  const { labels } = useManagedLabels(kind);
+
+  return (
+    <ListRow
+      title={settingsStrings.labels[kind].title}
+      value={labels?.length.toLocaleString('en-GB')}
+      hasChevron
+      onPress={() => router.navigate(href)}
+    />
+  );
+}
+
+export function OrganizeRows(): ReactNode {
+  return (
+    <>
+      <LabelsRow kind="occasion" href="/settings/occasions" />
+      <LabelsRow kind="tag" href="/settings/tags" />
+    </>
+  );
+}

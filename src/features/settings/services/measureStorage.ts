@@ -1,0 +1,55 @@
+import { delay } from 'es-toolkit';
+
+import { RENDERED_DIRECTORY, THUMBNAILS_DIRECTORY } from '@/features/images/utils/imagePaths';
+import type { StoredPath } from '@/lib/services/fileStorage';
+import type { Services } from '@/lib/services/types';
+
+/** Byte counts. */
+export interface StorageUsage {
+  originals: number;
+  renderedCopies: number;
+  thumbnails: number;
+  database: number;
+  total: number;
+  free: number;
+}
+
+async function measureShardedDirectory(
+  { files }: Services,
+  directory: StoredPath,
+  signal?: AbortSignal,
+): Promise<number> {
+  let byteCount = 0;
+  for (const shard of await files.listEntryNames(directory)) {
+    for (const name of await files.listEntryNames(`${directory}/${shard}`)) {
+      byteCount += (await files.getByteCount(`${directory}/${shard}/${name}`)) ?? 0;
+    }
+    // The native calls are synchronous, so the screen gets a turn after each shard.
+    await delay(0, { signal });
+  }
+  return byteCount;
+}
+
+export async function measureStorage(
+  services: Services,
+  signal?: AbortSignal,
+): Promise<StorageUsage> {
+  const [{ originals, database }] = await services.database.query<{
+    originals: number;
+    database: number;
+  }>(
+    `SELECT
+       (SELECT total(original ->> 'byteCount') FROM images WHERE hasOriginal) AS originals,
+       (SELECT page_count * page_size FROM pragma_page_count, pragma_page_size) AS "database"`,
+  );
+  const renderedCopies = await measureShardedDirectory(services, RENDERED_DIRECTORY, signal);
+  const thumbnails = await measureShardedDirectory(services, THUMBNAILS_DIRECTORY, signal);
+  return {
+    originals,
+    renderedCopies,
+    thumbnails,
+    database,
+    total: originals + renderedCopies + thumbnails + database,
+    free: await services.files.getFreeByteCount(),
+  };
+}

@@ -1,0 +1,3 @@
+export { ViewerFallback } from './components/ViewerFallback';
+export { ViewerHeader } from './components/ViewerHeader';
+export { ViewerScreen } from './screens/ViewerScreen';

@@ -1,0 +1,15 @@
+export const montageStrings = {
+  play: 'Play',
+  pause: 'Pause',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  replay: 'Replay',
+  speed: 'Montage speed',
+  faster: 'Faster',
+  slower: 'Slower',
+  emptyTitle: 'Nothing to play',
+  emptyMessage: 'There are no photos in this set any more.',
+  formatSeconds: (seconds: number): string => `${seconds} seconds`,
+  formatShortSeconds: (seconds: number): string => `${seconds} s`,
+  formatSecondsEach: (seconds: number): string => `Each photo stays for ${seconds} seconds.`,
+};
