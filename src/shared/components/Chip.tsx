@@ -40,7 +40,7 @@ export function Chip({
       {...pressableProps}
       style={[styles.target, style]}
     >
-      <View style={[styles.pill, styles[appearance], label !== undefined && styles.labelled]}>
+      <View style={[styles.pill, styles[appearance], label !== undefined && styles.labeled]}>
         {icon && (
           <Icon icon={icon} size={isIconFilled ? 12 : 15} color={color} isFilled={isIconFilled} />
         )}
@@ -76,7 +76,7 @@ const themedStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
-  labelled: { paddingHorizontal: 13 },
+  labeled: { paddingHorizontal: 13 },
   label: { flexShrink: 1 },
   outline: { borderColor: colors.border, backgroundColor: colors.surface },
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },

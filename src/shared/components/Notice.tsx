@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
-import type { LabelledAction } from './LabelledAction';
+import type { LabeledAction } from './LabeledAction';
 import { TextButton } from './TextButton';
 
 interface NoticeProps {
@@ -16,7 +16,7 @@ interface NoticeProps {
   message: string;
   icon?: IconComponent;
   tone?: 'neutral' | 'error';
-  action?: LabelledAction;
+  action?: LabeledAction;
   onDismiss?: () => void;
   dismissLabel?: string;
   style?: StyleProp<ViewStyle>;

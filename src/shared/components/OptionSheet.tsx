@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import { useRef, type ReactNode } from 'react';
 
 import { Icon, type IconComponent } from './Icon';
-import type { LabelledAction } from './LabelledAction';
+import type { LabeledAction } from './LabeledAction';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-export interface SheetOption extends LabelledAction {
+export interface SheetOption extends LabeledAction {
   subtitle?: string;
   value?: string;
   icon?: IconComponent;

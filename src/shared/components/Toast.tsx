@@ -8,7 +8,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, useStyles } from '../theme/themedStyles';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
-import type { LabelledAction } from './LabelledAction';
+import type { LabeledAction } from './LabeledAction';
 import { TextButton } from './TextButton';
 
 /** Clears the tab bar and the floating Add button. */
@@ -16,7 +16,7 @@ const BOTTOM_OFFSET = 136;
 
 interface ToastProps {
   message: string;
-  action?: LabelledAction;
+  action?: LabeledAction;
   onHide: () => void;
 }
 

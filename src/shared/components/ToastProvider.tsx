@@ -1,15 +1,15 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
+import { ToastContext, type ToastControls } from '../hooks/useToast';
 import { getErrorMessage } from '../utils/errors';
-import type { LabelledAction } from './LabelledAction';
+import type { LabeledAction } from './LabeledAction';
 import { Toast } from './Toast';
-import { ToastContext, type ToastControls } from './ToastContext';
 
 const MESSAGE_TIMEOUT_MS = 5_000;
 const ACTION_TIMEOUT_MS = 10_000;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, setToast] = useState<{ message: string; action?: LabelledAction } | null>(null);
+  const [toast, setToast] = useState<{ message: string; action?: LabeledAction } | null>(null);
 
   // Callers list these functions as effect dependencies, so their identity must not change.
   const controls = useMemo<ToastControls>(

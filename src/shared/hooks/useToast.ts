@@ -1,9 +1,11 @@
-import { use } from 'react';
+import type { LabeledAction } from '../components/LabeledAction';
+import { createRequiredContext } from '../utils/createRequiredContext';
 
-import { ToastContext, type ToastControls } from '../components/ToastContext';
-
-export function useToast(): ToastControls {
-  const controls = use(ToastContext);
-  if (!controls) throw new Error('useToast was called outside ToastProvider');
-  return controls;
+export interface ToastControls {
+  /** Shows `message` for a few seconds, replacing the current toast. */
+  showToast: (message: string, action?: LabeledAction) => void;
+  /** Shows the user-facing message of `error`; fits a mutation's `onError`. */
+  showErrorToast: (error: unknown) => void;
 }
+
+export const [ToastContext, useToast] = createRequiredContext<ToastControls>('ToastContext');

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import type { IconComponent } from '@/shared/components/Icon';
-import type { LabelledAction } from '@/shared/components/LabelledAction';
+import type { LabeledAction } from '@/shared/components/LabeledAction';
 
 import { useHiddenTabBar } from '../hooks/useHiddenTabBar';
 import { BottomBar } from './BottomBar';
 import { BottomBarItem } from './BottomBarItem';
 
 interface ActionBarProps {
-  actions: readonly (LabelledAction & { icon: IconComponent })[];
+  actions: readonly (LabeledAction & { icon: IconComponent })[];
   disabled?: boolean;
 }
 

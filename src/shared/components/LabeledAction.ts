@@ -1,5 +1,5 @@
 /** A button that a shared component draws for its caller. */
-export interface LabelledAction {
+export interface LabeledAction {
   label: string;
   onPress: () => void;
 }

@@ -1,0 +1,4 @@
+export const memoryTileStrings = {
+  example: 'Example',
+  noPhotos: 'No photos',
+};
