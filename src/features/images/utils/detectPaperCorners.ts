@@ -1,23 +1,23 @@
 import type { Corners, Point, RgbaImage } from '../types';
 import { convertToOpponentColors } from './detection/colorChannels';
+import { refineCorners } from './detection/cornerRefinement';
 import { createEdgeMap } from './detection/edgeMap';
 import { findHoughLines } from './detection/houghTransform';
-import { getSignedArea } from './detection/lineGeometry';
+import { getWeightedCentroid, orientAwayFrom } from './detection/lineGeometry';
 import { createBorderLines, measureLineSupport } from './detection/lineSupport';
 import { selectOutline } from './detection/outlineSelection';
 import { isPaperOutline } from './detection/outlineValidation';
 import { findQuadrilaterals } from './detection/quadrilateralSearch';
 
 /** The long edge, in pixels, of the image that `detectPaperCorners` expects. */
-export const DETECTION_IMAGE_SIZE = 320;
+export const DETECTION_IMAGE_SIZE = 256;
 
-function normalizeCorners(points: Point[], { width, height }: RgbaImage): Corners {
+function normalizeCorners(clockwisePoints: Point[], { width, height }: RgbaImage): Corners {
   'worklet';
-  const clockwise = getSignedArea(points) > 0 ? points : points.slice().reverse();
-  const coordinateSums = clockwise.map(({ x, y }) => x + y);
+  const coordinateSums = clockwisePoints.map(({ x, y }) => x + y);
   const topLeftIndex = coordinateSums.indexOf(Math.min(...coordinateSums));
   const getCorner = (index: number): Point => {
-    const { x, y } = clockwise[(topLeftIndex + index) % 4];
+    const { x, y } = clockwisePoints[(topLeftIndex + index) % 4];
     // Integer coordinates are pixel centres.
     return {
       x: Math.min(1, Math.max(0, (x + 0.5) / width)),
@@ -35,9 +35,14 @@ export function detectPaperCorners(image: RgbaImage): Corners | null {
   'worklet';
   const channels = convertToOpponentColors(image);
   const edgeMap = createEdgeMap(channels);
-  const lines = findHoughLines(edgeMap).map((line) => measureLineSupport(edgeMap, line));
-  const candidates = findQuadrilaterals(lines.concat(createBorderLines(edgeMap)), edgeMap);
+  const paperCenter = getWeightedCentroid(edgeMap.points);
+  const lines = findHoughLines(edgeMap).map((line) =>
+    measureLineSupport(edgeMap, orientAwayFrom(line, paperCenter)),
+  );
+  const borders = createBorderLines(image);
+  const candidates = findQuadrilaterals(lines.concat(borders), image);
   const outline = selectOutline(candidates);
-  if (!outline || !isPaperOutline(outline)) return null;
-  return normalizeCorners(outline.corners, image);
+  if (!outline || !isPaperOutline(outline, channels[0])) return null;
+  const corners = refineCorners(outline.sides, borders);
+  return corners && normalizeCorners(corners, image);
 }

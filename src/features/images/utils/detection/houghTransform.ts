@@ -1,15 +1,14 @@
 import type { EdgeMap, EdgePoint } from './edgeMap';
 import { fitLine, getAbsoluteCosine, type Line } from './lineGeometry';
 
-/** One bin per degree. */
-const ANGLE_COUNT = 180;
+const ANGLE_COUNT = 120;
 const OFFSET_BIN_SIZE = 2;
-/** A point votes only for angles this close to its own gradient. */
-const VOTE_SPREAD_DEGREES = 6;
-const MIN_VOTES = 6;
+/** A point votes only within this many angle bins of its own gradient. */
+const VOTE_SPREAD = 4;
+const MIN_VOTES = 3;
 const INLIER_DISTANCE = 2;
 const MAX_PEAK_COUNT = 300;
-const MAX_LINE_COUNT = 36;
+const MAX_LINE_COUNT = 26;
 /** Stops wood grain or rows of text from filling the result with one direction. */
 const MAX_PARALLEL_LINE_COUNT = 16;
 const PARALLEL_COSINE = 0.94;
@@ -21,7 +20,7 @@ function groupPointsByAngle(points: EdgePoint[]): EdgePoint[][] {
   const groups = Array.from({ length: ANGLE_COUNT }, (): EdgePoint[] => []);
   for (const point of points) {
     const angle = Math.round((Math.atan2(point.normalY, point.normalX) * ANGLE_COUNT) / Math.PI);
-    for (let delta = -VOTE_SPREAD_DEGREES; delta <= VOTE_SPREAD_DEGREES; delta++) {
+    for (let delta = -VOTE_SPREAD; delta <= VOTE_SPREAD; delta++) {
       groups[(angle + delta + 2 * ANGLE_COUNT) % ANGLE_COUNT].push(point);
     }
   }

@@ -3,6 +3,8 @@ import type { Point } from '../../types';
 /** Hesse normal form: x * normalX + y * normalY = offset, with a unit normal. */
 export type Line = { normalX: number; normalY: number; offset: number };
 
+type WeightedPoint = Point & { strength: number };
+
 export function getSignedDistance(line: Line, point: Point): number {
   'worklet';
   return point.x * line.normalX + point.y * line.normalY - line.offset;
@@ -30,25 +32,30 @@ export function intersectLines(first: Line, second: Line): Point {
   };
 }
 
-export function getCentroid(points: Point[]): Point {
+export function getWeightedCentroid(points: WeightedPoint[]): Point {
   'worklet';
-  return {
-    x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
-    y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
-  };
+  let sumX = 0;
+  let sumY = 0;
+  let totalStrength = 0;
+  for (const { x, y, strength } of points) {
+    sumX += x * strength;
+    sumY += y * strength;
+    totalStrength += strength;
+  }
+  return { x: sumX / totalStrength, y: sumY / totalStrength };
 }
 
-/** Total least squares fit. */
-export function fitLine(points: Point[]): Line {
+/** Weighted total least squares fit. */
+export function fitLine(points: WeightedPoint[]): Line {
   'worklet';
-  const centroid = getCentroid(points);
+  const centroid = getWeightedCentroid(points);
   let covariance = 0;
   let varianceDifference = 0;
   for (const point of points) {
     const x = point.x - centroid.x;
     const y = point.y - centroid.y;
-    covariance += x * y;
-    varianceDifference += x * x - y * y;
+    covariance += point.strength * x * y;
+    varianceDifference += point.strength * (x * x - y * y);
   }
   const direction = Math.atan2(2 * covariance, varianceDifference) / 2;
   const normalX = -Math.sin(direction);
@@ -63,4 +70,11 @@ export function getSignedArea(polygon: Point[]): number {
     const next = polygon[(index + 1) % polygon.length];
     return area + (point.x * next.y - next.x * point.y) / 2;
   }, 0);
+}
+
+/** The same line, with its normal pointing away from `point`. */
+export function orientAwayFrom(line: Line, point: Point): Line {
+  'worklet';
+  if (getSignedDistance(line, point) <= 0) return line;
+  return { normalX: -line.normalX, normalY: -line.normalY, offset: -line.offset };
 }

@@ -1,36 +1,46 @@
+import type { GridSize } from './colorChannels';
 import type { EdgeMap, EdgePoint } from './edgeMap';
-import { getAbsoluteCosine, type Line } from './lineGeometry';
+import { getAbsoluteCosine, getSignedDistance, type Line } from './lineGeometry';
 
-/** Tolerance in pixels for curled and creased paper. */
-const SEARCH_RADIUS = 2;
+/** Pixels searched on each side of a line, nearest first. Paper curls and creases. */
+const SEARCH_DISTANCES = [0, 1, -1, 2, -2, 3, -3];
 const MIN_ALIGNMENT_COSINE = 0.95;
-const DISTANCE_FALLOFF = 0.1;
+/** Fraction of an edge point's strength lost per pixel of distance from the line. */
+const DISTANCE_FALLOFF = 0.15;
 
-/** A line with prefix sums of the edges along it, so that any interval is measured in O(1). */
+/** A line with prefix sums of the edges along it. The middle element is position 0. */
 export type SupportedLine = Line & {
-  /** True for a border of the image, which stands in for a side that is out of view. */
+  /** True for a border of the image, which replaces a side that is out of view. */
   isImageBorder: boolean;
-  /** Array index of position 0 on the line. */
-  originIndex: number;
   edgePoints: EdgePoint[];
   countSums: Float32Array;
   strengthSums: Float32Array;
 };
 
+function createUnsupportedLine(
+  { normalX, normalY, offset }: Line,
+  maxPosition: number,
+  isImageBorder: boolean,
+): SupportedLine {
+  'worklet';
+  const countSums = new Float32Array(2 * maxPosition + 1);
+  const strengthSums = new Float32Array(2 * maxPosition + 1);
+  return { normalX, normalY, offset, isImageBorder, edgePoints: [], countSums, strengthSums };
+}
+
 function findNearestEdgePoint(edgeMap: EdgeMap, line: Line, position: number): EdgePoint | null {
   'worklet';
   const { points, pointIndices, width, height } = edgeMap;
   const { normalX, normalY, offset } = line;
-  // Visits the distances 0, 1, -1, 2, -2 and so on.
-  for (
-    let distance = 0;
-    distance <= SEARCH_RADIUS;
-    distance = distance > 0 ? -distance : 1 - distance
-  ) {
-    const x = Math.round((offset + distance) * normalX - position * normalY);
-    const y = Math.round((offset + distance) * normalY + position * normalX);
+  // Adding 0.5 turns the truncation below into rounding.
+  const originX = offset * normalX - position * normalY + 0.5;
+  const originY = offset * normalY + position * normalX + 0.5;
+  for (let index = 0; index < SEARCH_DISTANCES.length; index++) {
+    const distance = SEARCH_DISTANCES[index];
+    const x = originX + distance * normalX;
+    const y = originY + distance * normalY;
     if (x < 0 || y < 0 || x >= width || y >= height) return null;
-    const pointIndex = pointIndices[y * width + x];
+    const pointIndex = pointIndices[(y | 0) * width + (x | 0)];
     if (pointIndex >= 0 && getAbsoluteCosine(points[pointIndex], line) >= MIN_ALIGNMENT_COSINE) {
       return points[pointIndex];
     }
@@ -40,66 +50,43 @@ function findNearestEdgePoint(edgeMap: EdgeMap, line: Line, position: number): E
 
 export function measureLineSupport(edgeMap: EdgeMap, line: Line): SupportedLine {
   'worklet';
-  const originIndex = Math.ceil(Math.hypot(edgeMap.width, edgeMap.height));
-  const countSums = new Float32Array(2 * originIndex);
-  const strengthSums = new Float32Array(2 * originIndex);
-  const edgePoints: EdgePoint[] = [];
+  const maxPosition = Math.ceil(Math.hypot(edgeMap.width, edgeMap.height));
+  const supportedLine = createUnsupportedLine(line, maxPosition, false);
+  const { edgePoints, countSums, strengthSums } = supportedLine;
   let strengthSum = 0;
-  for (let index = 0; index < 2 * originIndex; index++) {
-    const point = findNearestEdgePoint(edgeMap, line, index - originIndex);
+  for (let index = 0; index <= 2 * maxPosition; index++) {
+    const point = findNearestEdgePoint(edgeMap, line, index - maxPosition);
     if (point) {
+      const distance = Math.abs(getSignedDistance(line, point));
+      strengthSum += point.strength * (1 - DISTANCE_FALLOFF * distance);
       edgePoints.push(point);
-      strengthSum +=
-        point.strength *
-        (1 -
-          DISTANCE_FALLOFF *
-            Math.abs(point.x * line.normalX + point.y * line.normalY - line.offset));
     }
     countSums[index] = edgePoints.length;
     strengthSums[index] = strengthSum;
   }
-  const { normalX, normalY, offset } = line;
-  return {
-    normalX,
-    normalY,
-    offset,
-    isImageBorder: false,
-    originIndex,
-    edgePoints,
-    countSums,
-    strengthSums,
-  };
+  return supportedLine;
 }
 
-export function createBorderLines({ width, height }: EdgeMap): SupportedLine[] {
+/** The image's borders, with outward normals. Integer coordinates are pixel centres. */
+export function createBorderLines({ width, height }: GridSize): SupportedLine[] {
   'worklet';
   return [
-    [1, 0, -0.5],
-    [1, 0, width - 0.5],
-    [0, 1, -0.5],
-    [0, 1, height - 0.5],
-  ].map(([normalX, normalY, offset]) => ({
-    normalX,
-    normalY,
-    offset,
-    isImageBorder: true,
-    originIndex: 0,
-    edgePoints: [],
-    countSums: new Float32Array(1),
-    strengthSums: new Float32Array(1),
-  }));
+    { normalX: 0, normalY: -1, offset: 0.5 },
+    { normalX: 1, normalY: 0, offset: width - 0.5 },
+    { normalX: 0, normalY: 1, offset: height - 0.5 },
+    { normalX: -1, normalY: 0, offset: 0.5 },
+  ].map((line) => createUnsupportedLine(line, 0, true));
 }
 
-/** Total of `sums`, one of the line's prefix sums, between two positions on the line. */
-export function sumInterval(
-  line: SupportedLine,
-  sums: Float32Array,
-  start: number,
-  end: number,
-): number {
+function getPrefixSum(sums: Float32Array, position: number): number {
   'worklet';
-  const lastIndex = sums.length - 1;
-  const startIndex = Math.max(0, Math.min(lastIndex, Math.round(start) + line.originIndex));
-  const endIndex = Math.max(0, Math.min(lastIndex, Math.round(end) + line.originIndex));
-  return sums[endIndex] - sums[startIndex];
+  const length = sums.length;
+  const index = position + length / 2;
+  return sums[index < 0 ? 0 : index >= length ? length - 1 : index | 0];
+}
+
+/** Total of one of a line's prefix sums between two positions on the line. */
+export function sumInterval(sums: Float32Array, from: number, to: number): number {
+  'worklet';
+  return getPrefixSum(sums, to) - getPrefixSum(sums, from);
 }

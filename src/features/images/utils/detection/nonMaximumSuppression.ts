@@ -3,7 +3,7 @@ import type { Gradient } from './sobel';
 const TAN_67_5_DEGREES = Math.SQRT2 + 1;
 
 /** Index offset of the 8-connected neighbour that lies along the gradient (dx, dy). */
-function getNeighborOffset(dx: number, dy: number, width: number): number {
+export function getNeighborOffset(dx: number, dy: number, width: number): number {
   'worklet';
   const slope = dy / dx;
   const steepness = slope < 0 ? -slope : slope;
