@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import type { MemoryRecord } from '@/features/memories/records/types';
 import type { MemoryImage } from '@/features/memories/types';
+import type { Services } from '@/lib/services/types';
 import { normalizeTerm } from '@/shared/utils/normalizeTerm';
 
 const MAX_SLUG_LENGTH = 40;
@@ -32,8 +33,10 @@ export function getRenderedFileName({ id, role }: MemoryImage): string {
   return `${role}-${id.slice(-SHORT_ID_LENGTH)}.jpg`;
 }
 
-export function getDocumentFileName(kind: 'memory' | 'records', timestamp: number): string {
-  return `${kind}-${dayjs(timestamp).format('YYYY-MM-DD-HHmmss')}.json`;
+/** The random part keeps the name unused where names are hidden, or two devices write at once. */
+export function createDocumentFileName(services: Services, kind: 'memory' | 'records'): string {
+  const time = dayjs(services.getCurrentTime()).format('YYYY-MM-DD-HHmm');
+  return `${kind}-${time}-${services.createId().slice(-SHORT_ID_LENGTH)}.json`;
 }
 
 export function isDocumentFileName(name: string): boolean {

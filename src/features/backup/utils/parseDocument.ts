@@ -10,7 +10,7 @@ import type { BackupDocument } from '../types';
 const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 // An absolute path, a drive letter or a `..` segment.
 const ESCAPING_PATH_PATTERN = /^[/\\]|^[a-z]+:[/\\]|(^|[/\\])\.\.([/\\]|$)/i;
-const PATH_KEY_PATTERN = /^(id|fileName|relativePath)$|Ids?$/;
+const PATH_KEY_PATTERN = /^(id|extension|fileName|relativePath)$|Ids?$/;
 // The deepest id is `record.fields.tagIds.value[0]`.
 const MAX_ID_DEPTH = 5;
 

@@ -26,6 +26,8 @@ export async function backUpMemories(
     const source = await readMemorySource(services, memoryId);
     if (!source) return;
     const previousRow = rows.get(memoryId);
+    // An interruption leaves the memory marked as changed, so the next backup opens it again.
+    if (previousRow) rows.set(memoryId, { ...previousRow, revision: null });
     const isWritten = await attemptWrite(externalStorage, root, async () => {
       const directory = await openDirectory(source.record, previousRow);
       rows.set(memoryId, await backUpMemory(services, directory, source, signal));

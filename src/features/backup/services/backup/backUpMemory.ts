@@ -4,7 +4,7 @@ import { listLiveImages } from '@/features/memories/records/recordImages';
 
 import { FORMAT_HEADER } from '../../schema';
 import type { MemoryDocument, ServicesWithBackup } from '../../types';
-import { getDocumentFileName } from '../../utils/backupNames';
+import { createDocumentFileName } from '../../utils/backupNames';
 import { throwIfCancelled } from '../../utils/cancellation';
 import { createIndexEntry } from '../../utils/createIndexEntry';
 import { serializeDocument } from '../../utils/parseDocument';
@@ -27,7 +27,6 @@ export async function backUpMemory(
   const { parentUri, relativePath, checksums, documents } = directory;
   const plans = [];
   for (const image of listLiveImages(record)) {
-    throwIfCancelled(signal);
     plans.push(await planImage(services, directory, image));
   }
 
@@ -43,13 +42,14 @@ export async function backUpMemory(
     labels,
   };
   if (!documents.some((existing) => isEqual(existing, document))) {
-    const fileName = getDocumentFileName('memory', services.getCurrentTime());
+    const fileName = createDocumentFileName(services, 'memory');
     await addTextFile(services.externalStorage, directory, fileName, serializeDocument(document));
   }
 
   for (const { source, file } of plans.flatMap(({ plannedFiles }) => plannedFiles)) {
+    if (!source) continue;
     throwIfCancelled(signal);
-    if (source) await addFileCopy(services.externalStorage, directory, source, file);
+    await addFileCopy(services.externalStorage, directory, source, file);
   }
 
   return {

@@ -5,7 +5,7 @@ import { queryJson } from '@/features/memories/tables/sql';
 
 import { FORMAT_HEADER, RECORDS_DIRECTORY_NAME } from '../../schema';
 import type { BackupRoot, ServicesWithBackup, SharedRecord } from '../../types';
-import { getDocumentFileName } from '../../utils/backupNames';
+import { createDocumentFileName } from '../../utils/backupNames';
 import { serializeDocument } from '../../utils/parseDocument';
 import { listGroupUris } from '../catalog';
 import { addTextFile, type OutputDirectory } from '../directory/addFile';
@@ -76,7 +76,7 @@ export async function writeSharedRecords(
   );
 
   for (const records of chunk(newRecords, RECORDS_PER_DOCUMENT)) {
-    const fileName = getDocumentFileName('records', services.getCurrentTime());
+    const fileName = createDocumentFileName(services, 'records');
     await addTextFile(
       services.externalStorage,
       directory,

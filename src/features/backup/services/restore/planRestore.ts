@@ -1,4 +1,4 @@
-import { chunk, isEqual, partition, sumBy } from 'es-toolkit';
+import { chunk, delay, isEqual, partition, sumBy } from 'es-toolkit';
 
 import { getOriginalPath } from '@/features/images/utils/imagePaths';
 import { mergeRecords } from '@/features/memories/records/mergeRecords';
@@ -93,7 +93,9 @@ async function planLabels(
 
 async function findAbsentImageIds({ files }: Services, plans: MemoryPlan[]): Promise<Set<string>> {
   const imageIds = new Set<string>();
-  for (const { record, localRecord } of plans) {
+  for (const [index, { record, localRecord }] of plans.entries()) {
+    // File checks are synchronous on a phone, so touches get a turn between pages.
+    if (index % RECORDS_PER_QUERY === 0) await delay(0);
     for (const [id, { original }] of Object.entries(record.images)) {
       const isPresent =
         localRecord?.images[id] &&
