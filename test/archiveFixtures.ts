@@ -91,3 +91,15 @@ export async function exchangeRecords(first: Services, second: Services) {
   await applyRecords(second, firstRecords, { source: 'cloud' });
   await applyRecords(first, secondRecords, { source: 'cloud' });
 }
+
+/** Makes reads from `table` fail until the returned function is called. */
+export function failReads({ database }: Services, table: string): () => void {
+  const { query } = database;
+  database.query = (statement, parameters) =>
+    statement.includes(`FROM ${table}`)
+      ? Promise.reject(new Error('disk I/O error'))
+      : query(statement, parameters);
+  return () => {
+    database.query = query;
+  };
+}

@@ -30,7 +30,7 @@ export function createVocabulary(): string[] {
     ...images.map(({ text }) => text),
   ]);
   const syllables = splitWords(SYLLABLES);
-  const appendSyllables = (stem: string) => syllables.map((syllable) => syllable + stem);
+  const appendSyllables = (stem: string): string[] => syllables.map((syllable) => syllable + stem);
   return uniq([
     ...splitWords(`${COMMON_WORDS} ${sampleTexts.join(' ')}`.toLowerCase()),
     ...syllables.flatMap(appendSyllables).flatMap(appendSyllables),
@@ -66,7 +66,7 @@ export function generateMemories(count: number, now: number): SampleMemory[] {
     ...SAMPLES.flatMap((sample) => sample.tags),
     ...titleWords.slice(20, 60),
   ]).filter((tag) => tag !== COMMON_TAG);
-  const pickItems = (items: string[], minimum: number, maximum: number) =>
+  const pickItems = (items: string[], minimum: number, maximum: number): string[] =>
     range(random.nextInteger(minimum, maximum)).map(() => random.pickZipf(items));
 
   return range(count).map((index) => ({

@@ -22,7 +22,7 @@ function storeLabels(services: Services, memories: SampleMemory[]): Promise<Labe
     const storeNames = async (
       kind: LabelKind,
       getNames: (memory: SampleMemory) => string | string[],
-    ) => {
+    ): Promise<Record<string, string>> => {
       const names = uniq(memories.flatMap(getNames));
       return zipObject(names, await findOrCreateLabels(writer, kind, names, false));
     };

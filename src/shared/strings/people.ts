@@ -9,6 +9,7 @@ export const peopleStrings = {
   noMemoriesTitle: 'No memories yet',
   formatNoMemoriesMessage: (name: string): string =>
     `Keepsakes from or to ${name} will appear here.`,
+  goBack: 'Go back',
   missingTitle: 'This person isn’t here any more',
   missingMessage: 'They’ve been deleted. Their memories are still in your archive.',
 };

@@ -38,7 +38,7 @@ function SelectedLabelSheets({
     ({ id, isExample }) => id !== label.id && isExample === label.isExample,
   );
   const pendingTarget = useRef<LabelSummary | null>(null);
-  const closeSheet = () => setVisibleSheet(null);
+  const closeSheet = (): void => setVisibleSheet(null);
 
   function selectMergeTarget(target: LabelSummary): void {
     pendingTarget.current = target;

@@ -26,6 +26,7 @@ export function MergeTargetList({ kind, targets, onSelect }: MergeTargetListProp
     <>
       <SearchField
         label={labelActionStrings.findName}
+        placeholder={labelActionStrings.findName}
         value={filterText}
         onChangeText={setFilterText}
       />

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import {
   addMemory,
   exchangeRecords,
@@ -11,7 +13,6 @@ import {
   takeQueuedRecords,
 } from '@test/archiveFixtures';
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
-import { partition } from 'es-toolkit';
 
 import { deleteMemories } from '../services/deleteMemories';
 import { getMemory } from '../services/getMemory';

@@ -40,7 +40,7 @@ export async function convertDetails(
   const firstError = Object.entries(validateDetails(details, getLocalDate(writer.now))).at(0);
   if (firstError) throw new UserFacingError(`details.${firstError[0]} is invalid`, firstError[1]);
 
-  const getIds = (kind: LabelKind, names: string[]) =>
+  const getIds = (kind: LabelKind, names: string[]): Promise<string[]> =>
     findOrCreateLabels(writer, kind, names, isExample);
   const { title, occasion, memoryDate, senders, recipients, tags, notes, treasured } = details;
   return {

@@ -30,7 +30,8 @@ export function resolveLabels(labels: ResolvableLabel[]): Map<string, string> {
   const labelsById = new Map(labels.map((label) => [label.id, label]));
   const roots = labels.map((label) => findMergeRoot(label, labelsById));
   const rootsByName = new Map<string, ResolvableLabel>();
-  const getNameOwner = (root: ResolvableLabel) => rootsByName.get(root.nameKey) ?? root;
+  const getNameOwner = (root: ResolvableLabel): ResolvableLabel =>
+    rootsByName.get(root.nameKey) ?? root;
   for (const root of roots) {
     rootsByName.set(root.nameKey, getLowestIdLabel(root, getNameOwner(root)));
   }

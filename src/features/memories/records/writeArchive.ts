@@ -19,6 +19,12 @@ export interface ArchiveWriter {
   markChanged(): void;
 }
 
+async function deleteObsoleteFiles(services: Services, writes: ObsoleteFiles[]): Promise<void> {
+  const editedImages = writes.flatMap((write) => write.editedImages);
+  if (editedImages.length > 0) await deleteOutdatedCopies(services, editedImages);
+  if (writes.some((write) => write.hasDeletedImages)) await purgeDeletedFiles(services);
+}
+
 /**
  * Runs `work` in one transaction. If it changed anything, emits one change event after the commit
  * and then deletes the files that it made obsolete.
@@ -47,9 +53,10 @@ export async function writeArchive<Result>(
   );
   if (hasLocalChange || writes.length > 0) services.archiveChanges.emit();
 
-  const editedImages = writes.flatMap((write) => write.editedImages);
-  if (editedImages.length > 0) await deleteOutdatedCopies(services, editedImages);
-  if (writes.some((write) => write.hasDeletedImages)) await purgeDeletedFiles(services);
+  // The write has succeeded, and orphan removal deletes any remaining file at the next launch.
+  await deleteObsoleteFiles(services, writes).catch((error: unknown) =>
+    console.warn('Deleting obsolete files failed', error),
+  );
   return result;
 }
 

@@ -7,7 +7,6 @@ import {
   storeStubImages,
 } from '@test/archiveFixtures';
 import { createTestServices, restartServices } from '@test/createTestServices';
-
 import { getErrorMessage } from '@/shared/utils/errors';
 
 import { EMPTY_DETAILS } from '../schema';

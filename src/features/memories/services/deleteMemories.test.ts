@@ -6,7 +6,6 @@ import {
   takeQueuedRecords,
 } from '@test/archiveFixtures';
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
-
 import { removeOrphanedFiles } from '@/features/images/services/removeOrphanedFiles';
 
 import { purgeDeletedFiles } from '../records/purgeDeletedFiles';

@@ -1,7 +1,6 @@
 import { addMemory, getLabelId, listTitles, storeStubImages } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 import { getSampleUri } from '@test/getSampleUri';
-
 import { loadArchiveScenario } from '@dev/sampleData/loadArchiveScenario';
 
 import { countMemories } from './countMemories';

@@ -11,7 +11,6 @@ import {
   takeQueuedRecords,
 } from '@test/archiveFixtures';
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
-
 import { getOriginalPath, getThumbnailPath } from '@/features/images/utils/imagePaths';
 
 import { deleteMemories } from './deleteMemories';

@@ -21,9 +21,10 @@ export async function writeLabelReferences(
   const rowIds = memories.map(({ rowId }) => rowId);
   await deleteRows(transaction, 'labelReferences', 'memoryRowId', rowIds);
   await transaction.query(
-    `INSERT INTO labelReferences (memoryRowId, relation, sortIndex, labelId)
-     SELECT memory.value ->> 0, relation.key, label.key, label.value
-     FROM json_each(?) memory, json_each(memory.value -> 1) relation, json_each(relation.value) label`,
+    `WITH memory AS MATERIALIZED (SELECT value ->> 0 AS rowId, value -> 1 AS ids FROM json_each(?))
+     INSERT INTO labelReferences (memoryRowId, relation, sortIndex, labelId)
+     SELECT memory.rowId, relation.key, label.key, label.value
+     FROM memory, json_each(memory.ids) relation, json_each(relation.value) label`,
     [JSON.stringify(references)],
   );
 }

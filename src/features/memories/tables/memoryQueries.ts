@@ -5,7 +5,7 @@ import { queryJson } from './sql';
 
 // SQLite builds nested results as JSON, so that one statement reads a memory with its labels.
 
-export function buildJsonBoolean(column: string): string {
+function buildJsonBoolean(column: string): string {
   return `json(iif(${column}, 'true', 'false'))`;
 }
 

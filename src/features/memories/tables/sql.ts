@@ -21,10 +21,12 @@ export async function insertRows<Result = never>(
   if (rows.length === 0) return [];
   const columns = Object.keys(rows[0]);
   const values = columns.map((column) => `value ->> '${column}'`);
+  // Materialising parses each row once, rather than once for each column.
   // Without a WHERE clause, SQLite would parse ON CONFLICT as a join constraint.
   return transaction.query<Result>(
-    `INSERT INTO ${table} (${columns.join()})
-     SELECT ${values.join()} FROM json_each(?) WHERE true ${clauses}`,
+    `WITH input AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${table} (${columns.join()})
+     SELECT ${values.join()} FROM input WHERE true ${clauses}`,
     [JSON.stringify(rows)],
   );
 }

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
+
 import { createTestServices } from '@test/createTestServices';
 import { openNodeSqlConnection } from '@test/node/openNodeSqlConnection';
-import fc from 'fast-check';
 
 import { applyRecords } from '../records/applyRecords';
 import { createFields } from '../records/updateFields';

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import { memoryStrings } from '@/shared/strings/memories';
 
 // A memory date is `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. It is never parsed as an instant, because
@@ -23,7 +21,8 @@ export function isValidMemoryDate(memoryDate: string): boolean {
 
 /** Returns the `YYYY-MM-DD` date of `timestamp` in the device's time zone. */
 export function getLocalDate(timestamp: number): string {
-  return dayjs(timestamp).format('YYYY-MM-DD');
+  const offsetMs = new Date(timestamp).getTimezoneOffset() * 60_000;
+  return new Date(timestamp - offsetMs).toISOString().slice(0, 10);
 }
 
 /** True when the first day of `memoryDate` is after `today`, a `YYYY-MM-DD` date. */

@@ -2,8 +2,9 @@ import { chunk } from 'es-toolkit';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MemoryGrid, MemoryTileRow, useMemories, useTileLayout } from '@/features/memories';
+import { MemoryGrid, MemoryTileRow, useTileLayout } from '@/features/memories';
 import type { LabelSummary, PersonDirection } from '@/features/memories/types';
 import { useSplitView } from '@/features/memoryDetail';
 import { PlayMontageButton } from '@/features/montage';
@@ -38,6 +39,7 @@ export function PersonMemories({ person }: { person: LabelSummary }): ReactNode 
   const { list, direction, hasTabs, stackedMemories, selectDirection } = usePersonMemories(
     person.id,
   );
+  const insets = useSafeAreaInsets();
   const rowProps = { layout, activeMemoryId, onPressMemory: openMemory };
 
   const header = (
@@ -71,7 +73,7 @@ export function PersonMemories({ person }: { person: LabelSummary }): ReactNode 
           message={peopleStrings.formatNoMemoriesMessage(person.name)}
         />
       }
-      bottomPadding={spacing.xs}
+      bottomPadding={insets.bottom}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { clamp, compact } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -13,16 +13,18 @@ import { spacing } from '@/shared/theme/tokens';
 
 import type { PersonSummary } from '../types';
 
-const COVER_SIZE = 38;
+const MIN_COVER_SIZE = 38;
+const MAX_COVER_SIZE = 64;
 /** The width that the avatar and a typical name need at font scale 1. */
 const RESERVED_WIDTH = 192;
 
 export function PersonRow({ person, width }: { person: PersonSummary; width: number }): ReactNode {
   const router = useRouter();
   const { fontScale } = useWindowDimensions();
+  const coverSize = clamp(width / 9, MIN_COVER_SIZE, MAX_COVER_SIZE);
   const coverCount = Math.max(
     0,
-    Math.floor((width - RESERVED_WIDTH * fontScale) / (COVER_SIZE + spacing.xxs)),
+    Math.floor((width - RESERVED_WIDTH * fontScale) / (coverSize + spacing.xxs)),
   );
   const subtitle = compact([
     person.memoryCount > 0
@@ -39,15 +41,15 @@ export function PersonRow({ person, width }: { person: PersonSummary; width: num
       subtitle={subtitle}
       leading={<Avatar name={person.name} />}
       accessory={
-        <View aria-hidden style={styles.covers}>
+        <View aria-hidden style={[styles.covers, { minHeight: coverSize * 1.25 }]}>
           {person.covers.slice(0, coverCount).map((cover, index) => (
             // An id as the key would stop FlashList from recycling the image.
             <KeepsakeImage
               key={index}
               image={cover}
               resolution="thumbnail"
-              maxWidth={COVER_SIZE}
-              maxHeight={COVER_SIZE}
+              maxWidth={coverSize}
+              maxHeight={coverSize}
             />
           ))}
         </View>
@@ -61,5 +63,5 @@ export function PersonRow({ person, width }: { person: PersonSummary; width: num
 }
 
 const styles = StyleSheet.create({
-  covers: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  covers: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

@@ -26,7 +26,7 @@ import { listPeople } from '../services/listPeople';
 import type { PersonSummary } from '../types';
 
 const MAX_UNFILTERED_PERSON_COUNT = 12;
-const MIN_COLUMN_WIDTH = 370;
+const MIN_TWO_COLUMN_WIDTH = 740;
 const COLUMN_GAP = spacing.xxl;
 
 export function PeopleScreen(): ReactNode {
@@ -41,7 +41,7 @@ export function PeopleScreen(): ReactNode {
 
   const screenWidth = useSafeWidth();
   const { fontScale } = useWindowDimensions();
-  const columnCount = Math.max(1, Math.floor(screenWidth / (MIN_COLUMN_WIDTH * fontScale)));
+  const columnCount = screenWidth >= MIN_TWO_COLUMN_WIDTH * fontScale ? 2 : 1;
   const columnWidth =
     (screenWidth - 2 * spacing.page - (columnCount - 1) * COLUMN_GAP) / columnCount;
   const people = list.items ?? [];

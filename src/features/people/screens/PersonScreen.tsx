@@ -17,12 +17,18 @@ import { peopleStrings } from '@/shared/strings/people';
 import { PersonMemories } from '../components/PersonMemories';
 import { PersonSkeleton } from '../components/PersonSkeleton';
 
+interface PersonScreenProps {
+  personId: string;
+  /** Replaces the return to People, for a screen that is pushed outside that tab. */
+  onClose?: () => void;
+}
+
 /** After a merge, `personId` resolves to the target, so the screen goes on to show that person. */
-export function PersonScreen({ personId }: { personId: string }): ReactNode {
+export function PersonScreen({ personId, onClose }: PersonScreenProps): ReactNode {
   const router = useRouter();
   const { data: person, error, refetch } = useLabel('person', personId);
   const actions = useLabelActions('person');
-  const showPeople = () => router.dismissTo('/people');
+  const closeScreen = onClose ?? (() => router.dismissTo('/people'));
 
   function renderContent(): ReactNode {
     if (person) return <PersonMemories key={person.id} person={person} />;
@@ -34,14 +40,17 @@ export function PersonScreen({ personId }: { personId: string }): ReactNode {
         title={peopleStrings.missingTitle}
         message={peopleStrings.missingMessage}
       >
-        <Button label={peopleStrings.showEveryone} onPress={showPeople} />
+        <Button label={peopleStrings.goBack} onPress={closeScreen} />
       </EmptyState>
     );
   }
 
   return (
     <SplitView backLabel={person?.name}>
-      <NavigationBar backLabel={commonStrings.tabs.people} onBack={showPeople}>
+      <NavigationBar
+        backLabel={onClose ? undefined : commonStrings.tabs.people}
+        onBack={closeScreen}
+      >
         {person && (
           <IconButton
             icon={Ellipsis}
@@ -52,7 +61,7 @@ export function PersonScreen({ personId }: { personId: string }): ReactNode {
         )}
       </NavigationBar>
       {renderContent()}
-      <LabelActionSheets actions={actions} onDeleted={showPeople} />
+      <LabelActionSheets actions={actions} onDeleted={closeScreen} />
     </SplitView>
   );
 }

@@ -31,7 +31,7 @@ export function TimelineList({ rows, layout, onScroll }: TimelineListProps): Rea
   const { windowQuery, updatePosition, scrollToRow } = useTimelineScroll(listRef, rows, layout);
   const { data: timelineWindow, error, refetch } = windowQuery;
   const [isYearSheetVisible, setIsYearSheetVisible] = useState(false);
-  const openYearSheet = () => setIsYearSheetVisible(true);
+  const openYearSheet = (): void => setIsYearSheetVisible(true);
   useScrollToTop(listRef);
 
   function jumpToYear(row: YearRow): void {

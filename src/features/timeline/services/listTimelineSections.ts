@@ -5,7 +5,6 @@ import type { TimelineSection } from '../types';
 /** Lists the months that have memories, newest first. Year-only memories close their year. */
 export function listTimelineSections(services: Services): Promise<TimelineSection[]> {
   return services.database.query<TimelineSection>(
-    `SELECT substr(timelineDate, 1, 7) AS period, count(*) AS memoryCount
-     FROM memories GROUP BY period ORDER BY period DESC`,
+    'SELECT period, memoryCount FROM timelineSections WHERE memoryCount > 0 ORDER BY period DESC',
   );
 }

@@ -163,6 +163,30 @@ CREATE TRIGGER decrementOccasionCount AFTER DELETE ON memories
 BEGIN UPDATE occasions SET memoryCount = memoryCount - 1 WHERE id = old.occasionId; END;
 `;
 
+const INCREMENT_SECTION_COUNT = `
+  INSERT INTO timelineSections VALUES (substr(new.timelineDate, 1, 7), 1)
+  ON CONFLICT DO UPDATE SET memoryCount = memoryCount + 1;`;
+const DECREMENT_SECTION_COUNT = `
+  UPDATE timelineSections SET memoryCount = memoryCount - 1
+  WHERE period = substr(old.timelineDate, 1, 7);`;
+
+const TIMELINE_SECTIONS = `
+CREATE TABLE timelineSections (
+  period TEXT NOT NULL PRIMARY KEY,
+  memoryCount INTEGER NOT NULL
+) WITHOUT ROWID;
+
+CREATE TRIGGER incrementSectionCount AFTER INSERT ON memories
+BEGIN ${INCREMENT_SECTION_COUNT} END;
+
+CREATE TRIGGER decrementSectionCount AFTER DELETE ON memories
+BEGIN ${DECREMENT_SECTION_COUNT} END;
+
+CREATE TRIGGER moveSectionCount AFTER UPDATE OF memoryDate ON memories
+WHEN old.timelineDate <> new.timelineDate
+BEGIN ${DECREMENT_SECTION_COUNT} ${INCREMENT_SECTION_COUNT} END;
+`;
+
 // Every device creates the same records, with timestamp 0, so they sync only after a change.
 const BUILT_IN_OCCASIONS = `
 INSERT INTO occasions (id, name, nameKey, isBuiltIn, createdAt)
@@ -187,5 +211,6 @@ export const ARCHIVE_TABLES = [
   MEMORY_TABLES,
   LINK_TABLES,
   MEMORY_COUNT_TRIGGERS,
+  TIMELINE_SECTIONS,
   BUILT_IN_OCCASIONS,
 ].join('');
