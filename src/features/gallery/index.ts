@@ -1,0 +1,2 @@
+export { CollectionScreen } from './screens/CollectionScreen';
+export { GalleryScreen } from './screens/GalleryScreen';
