@@ -1,5 +1,3 @@
-import { isEqual } from 'es-toolkit';
-
 import type { SqlExecutor } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
@@ -44,10 +42,11 @@ function createChange(
   if (stored?.isExample) return null;
   const previous = stored?.record ?? null;
   const record = previous ? mergeRecords(previous, incoming) : incoming;
-  if (isEqual(record, previous)) return null;
+  if (record === previous) return null;
 
   // A queued record stays queued, because its originals may not have been uploaded.
-  const isInCloud = isFromCloud && stored?.syncState !== 'queued' && isEqual(record, incoming);
+  const isInCloud =
+    isFromCloud && stored?.syncState !== 'queued' && mergeRecords(incoming, record) === incoming;
   const pushedState = hasImageCountConflict(record) ? 'conflict' : 'synced';
   return {
     record,

@@ -23,16 +23,23 @@ function isGreaterValue(first: unknown, second: unknown): boolean {
   return !isEqual(first, second) && serializeValue(first) > serializeValue(second);
 }
 
+/** Returns `entry` itself when it has all of `parts`, so that callers can skip unchanged ones. */
+function replaceParts<Entry extends object>(entry: Entry, parts: Partial<Entry>): Entry {
+  const names = Object.keys(parts) as (keyof Entry)[];
+  return names.every((name) => parts[name] === entry[name]) ? entry : { ...entry, ...parts };
+}
+
 function mergeByKey<Value>(
   first: Record<string, Value>,
   second: Record<string, Value>,
   mergeValues: (first: Value, second: Value) => Value,
 ): Record<string, Value> {
-  const merged = { ...first };
+  const changes: Record<string, Value> = {};
   for (const key of Object.keys(second)) {
-    merged[key] = key in first ? mergeValues(first[key], second[key]) : second[key];
+    const value = key in first ? mergeValues(first[key], second[key]) : second[key];
+    if (value !== first[key]) changes[key] = value;
   }
-  return merged;
+  return replaceParts(first, changes);
 }
 
 function mergeField(first: Field<unknown>, second: Field<unknown>): Field<unknown> {
@@ -63,24 +70,26 @@ function mergeImages(
   second: ImageRecord | ImageTombstone,
 ): ImageRecord | ImageTombstone {
   if (isTombstone(first) || isTombstone(second)) return pickEarliestDeletion(first, second);
-  return {
+  return replaceParts(first, {
     createdAt: Math.min(first.createdAt, second.createdAt),
     original: isGreaterValue(second.original, first.original) ? second.original : first.original,
     fields: mergeFields(first.fields, second.fields),
-  };
+  });
 }
 
-/** Merges two versions of one record: fields by timestamp, images by id, and a tombstone wins. */
+/**
+ * Merges two versions of one record: fields by timestamp, images by id, and a tombstone wins.
+ * Returns `first` itself when `second` adds nothing.
+ */
 export function mergeRecords(first: ArchiveRecord, second: ArchiveRecord): ArchiveRecord {
   if (first.id !== second.id || first.kind !== second.kind) {
     throw new Error(`second is ${second.kind} ${second.id}; expected ${first.kind} ${first.id}`);
   }
   if (isTombstone(first) || isTombstone(second)) return pickEarliestDeletion(first, second);
   const isMemory = first.kind === 'memory' && second.kind === 'memory';
-  return {
-    ...first,
+  return replaceParts<object>(first, {
     createdAt: Math.min(first.createdAt, second.createdAt),
     fields: mergeFields(first.fields, second.fields),
     ...(isMemory && { images: mergeByKey(first.images, second.images, mergeImages) }),
-  } as ArchiveRecord;
+  }) as ArchiveRecord;
 }

@@ -59,8 +59,10 @@ async function revertBulkEdit(writer: ArchiveWriter, edit: BulkEdit): Promise<vo
   await updateRecords(writer, memories, (record) => {
     const versions = edit.fieldsById.get(record.id);
     if (!versions) return record;
-    const fields = pickBy(versions.before, (_field, name) =>
-      isEqual(record.fields[name], versions.after[name]),
+    const fields = pickBy(
+      versions.before,
+      (field, name) =>
+        field !== versions.after[name] && isEqual(record.fields[name], versions.after[name]),
     );
     const values = mapValues(fields, (field) => field?.value) as Partial<MemoryValues>;
     return updateFields(record, values, writer.now);

@@ -12,7 +12,10 @@ import { createImageRecord } from '../records/recordImages';
 import type { MemoryRecord } from '../records/types';
 import { updateFields } from '../records/updateFields';
 import { updateRecords, writeArchive } from '../records/writeArchive';
+import { resetOcrStatus } from '../tables/imageRows';
 import type { MemoryContent, MemoryImage } from '../types';
+
+const GEOMETRY_EDITS = ['crop', 'corners', 'rotation'] as const;
 
 function getImageIds(images: MemoryImage[]): string[] {
   return images.map(({ id }) => id);
@@ -23,6 +26,12 @@ function pickChanges<Values extends object>(
   after: Values,
 ): Partial<Values> {
   return pickBy(after, (value, name) => !isEqual(value, before?.[name as keyof Values]));
+}
+
+/** A new crop or rotation can change what is legible; a colour adjustment does not. */
+function hasNewGeometry({ id, edits }: MemoryImage, before: MemoryImage[]): boolean {
+  const previousEdits = before.find((image) => image.id === id)?.edits ?? edits;
+  return GEOMETRY_EDITS.some((name) => !isEqual(edits[name], previousEdits[name]));
 }
 
 function applyImageChanges(
@@ -61,6 +70,7 @@ export function updateMemory(
   after: MemoryContent,
 ): Promise<void> {
   const addedImageIds = difference(getImageIds(after.images), getImageIds(before.images));
+  const transformedImages = after.images.filter((image) => hasNewGeometry(image, before.images));
   const isEmptied = after.images.length === 0 && before.images.length > 0;
 
   return writeArchive(services, async (writer) => {
@@ -78,5 +88,6 @@ export function updateMemory(
       applyImageChanges(record, before.images, after.images, writer.now),
     );
     await setOriginalsPresent(writer.transaction, addedImageIds);
+    await resetOcrStatus(writer.transaction, getImageIds(transformedImages));
   });
 }

@@ -1,10 +1,10 @@
 import { differenceBy, isEqual } from 'es-toolkit';
 
-import type { EditedImage, ImageEdits } from '@/features/images/types';
+import type { EditedImage } from '@/features/images/types';
 import type { SqlExecutor } from '@/lib/database/types';
 
 import type { LiveImage } from '../records/recordImages';
-import { buildUpsertClause, deleteRows, insertRows } from './sql';
+import { buildUpsertClause, deleteRows, insertRows, JSON_LIST } from './sql';
 
 interface ImageSetChange {
   memoryId: string;
@@ -19,18 +19,9 @@ export interface ObsoleteFiles {
   editedImages: EditedImage[];
 }
 
-// New text ends recognition, wherever it came from. Otherwise a new crop or rotation restarts it,
-// because it can change what is legible.
-const HAS_NEW_TEXT = 'excluded.recognizedText IS NOT recognizedText';
-const HAS_NEW_GEOMETRY = (['crop', 'corners', 'rotation'] satisfies (keyof ImageEdits)[])
-  .map((name) => `excluded.edits -> '${name}' IS NOT edits -> '${name}'`)
-  .join(' OR ');
+// New text ends recognition, wherever it came from.
 const UPSERT_CLAUSE = `${buildUpsertClause(['role', 'sortIndex', 'edits', 'recognizedText'])},
-  ocrStatus = CASE
-    WHEN ${HAS_NEW_TEXT} THEN excluded.ocrStatus
-    WHEN ${HAS_NEW_GEOMETRY} THEN 'pending'
-    ELSE ocrStatus END,
-  ocrAttemptCount = iif(${HAS_NEW_TEXT} OR ${HAS_NEW_GEOMETRY}, 0, ocrAttemptCount)`;
+  ocrStatus = iif(excluded.recognizedText IS recognizedText, ocrStatus, excluded.ocrStatus)`;
 
 function listEditedImages({ images, previousImages }: ImageSetChange): LiveImage[] {
   return images.filter(({ id, edits }) =>
@@ -64,4 +55,13 @@ export async function writeImageRows(
     hasDeletedImages: deletedImages.length > 0,
     editedImages: changes.flatMap(listEditedImages),
   };
+}
+
+/** Queues images for recognition. Their current text stays searchable until it is replaced. */
+export async function resetOcrStatus(transaction: SqlExecutor, imageIds: string[]): Promise<void> {
+  if (imageIds.length === 0) return;
+  await transaction.query(
+    `UPDATE images SET ocrStatus = 'pending', ocrAttemptCount = 0 WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(imageIds)],
+  );
 }

@@ -1,41 +1,7 @@
-import { sumBy } from 'es-toolkit';
-
 import type { SectionSegment, TimelineRow, TimelineSection, YearRow } from '../types';
 
 // A month's heading needs the width of two tiles.
 const MIN_COLUMN_SPAN = 2;
-
-function splitSection(
-  section: TimelineSection,
-  startIndex: number,
-  columnCount: number,
-): SectionSegment[] {
-  const { period, memoryCount } = section;
-  const segments: SectionSegment[] = [];
-  for (let offset = 0; offset < memoryCount; offset += columnCount) {
-    const tileCount = Math.min(columnCount, memoryCount - offset);
-    const hasHeading = offset === 0;
-    const columnSpan = Math.min(columnCount, Math.max(memoryCount, MIN_COLUMN_SPAN));
-    segments.push({
-      period,
-      memoryCount,
-      startIndex: startIndex + offset,
-      tileCount,
-      columnSpan,
-      hasHeading,
-    });
-  }
-  return segments;
-}
-
-function appendSegment(rows: TimelineRow[], segment: SectionSegment, columnCount: number): void {
-  const lastRow = rows[rows.length - 1];
-  const fitsInLastRow =
-    lastRow.type === 'tiles' &&
-    sumBy(lastRow.segments, ({ columnSpan }) => columnSpan) + segment.columnSpan <= columnCount;
-  if (fitsInLastRow) lastRow.segments.push(segment);
-  else rows.push({ type: 'tiles', startIndex: segment.startIndex, segments: [segment] });
-}
 
 /**
  * Lays out the whole Timeline from the counts alone, so that the list can jump to any year before
@@ -47,18 +13,38 @@ export function createTimelineRows(
 ): TimelineRow[] {
   const rows: TimelineRow[] = [];
   let yearRow: YearRow | undefined;
+  let segments: SectionSegment[] = [];
+  let freeColumnCount = 0;
   let startIndex = 0;
-  for (const section of sections) {
-    const year = section.period.slice(0, 4);
+
+  for (const { period, memoryCount } of sections) {
+    const year = period.slice(0, 4);
     if (yearRow?.year !== year) {
       yearRow = { type: 'year', startIndex, year, memoryCount: 0 };
       rows.push(yearRow);
+      freeColumnCount = 0;
     }
-    for (const segment of splitSection(section, startIndex, columnCount)) {
-      appendSegment(rows, segment, columnCount);
+    yearRow.memoryCount += memoryCount;
+
+    const columnSpan = Math.min(columnCount, Math.max(memoryCount, MIN_COLUMN_SPAN));
+    for (let offset = 0; offset < memoryCount; offset += columnCount) {
+      if (columnSpan > freeColumnCount) {
+        segments = [];
+        rows.push({ type: 'tiles', startIndex, segments });
+        freeColumnCount = columnCount;
+      }
+      const tileCount = Math.min(columnCount, memoryCount - offset);
+      segments.push({
+        period,
+        memoryCount,
+        startIndex,
+        tileCount,
+        columnSpan,
+        hasHeading: offset === 0,
+      });
+      freeColumnCount -= columnSpan;
+      startIndex += tileCount;
     }
-    yearRow.memoryCount += section.memoryCount;
-    startIndex += section.memoryCount;
   }
   return rows;
 }
