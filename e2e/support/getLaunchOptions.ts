@@ -30,7 +30,10 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${createCameraFile()}`,
+      // Skia needs WebGL. Everything else is faster without the emulated GPU.
       '--enable-unsafe-swiftshader',
+      '--disable-accelerated-2d-canvas',
+      '--disable-gpu-compositing',
     ],
   };
 }
