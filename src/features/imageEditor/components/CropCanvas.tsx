@@ -30,23 +30,21 @@ export function CropCanvas({ preview, mode, stageWidth, onChange }: CropCanvasPr
   const focus = useSharedValue<Point | null>(null);
   const isRectangle = mode !== 'edges';
 
-  useLayoutEffect(() => outline.set(storedOutline), [outline, storedOutline]);
-
-  const outlinedImage = (
-    <>
-      <PreviewImage {...preview} corners={FULL_CORNERS} />
-      <CropOutline outline={outline} imageRect={rect} />
-    </>
-  );
+  useLayoutEffect(() => {
+    const isDragging = focus.get() !== null;
+    if (!isDragging) outline.set(storedOutline);
+  }, [focus, outline, storedOutline]);
 
   return (
     <>
       <Canvas style={StyleSheet.absoluteFill}>
-        {outlinedImage}
+        <PreviewImage {...preview} corners={FULL_CORNERS} />
+        <CropOutline outline={outline} imageRect={rect} strokeWidth={1.5} />
         <CropGrips outline={outline} isRectangle={isRectangle} />
         {!isRectangle && (
           <Magnifier focus={focus} stageWidth={stageWidth}>
-            {outlinedImage}
+            <PreviewImage {...preview} corners={FULL_CORNERS} />
+            <CropOutline outline={outline} imageRect={rect} strokeWidth={0.5} />
           </Magnifier>
         )}
       </Canvas>

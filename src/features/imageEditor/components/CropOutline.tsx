@@ -12,10 +12,11 @@ import { overlayColors } from './overlayColors';
 interface CropOutlineProps {
   outline: SharedValue<Corners>;
   imageRect: Rect;
+  strokeWidth: number;
 }
 
 /** Draws the outline on a Skia canvas and dims the image outside it. */
-export function CropOutline({ outline, imageRect }: CropOutlineProps): ReactNode {
+export function CropOutline({ outline, imageRect, strokeWidth }: CropOutlineProps): ReactNode {
   const imagePath = createOutlinePath(getCropCorners(imageRect));
   const outlinePath = useDerivedValue(() => createOutlinePath(outline.get()));
   const scrimPath = useDerivedValue(() => imagePath + createOutlinePath(outline.get()));
@@ -23,7 +24,12 @@ export function CropOutline({ outline, imageRect }: CropOutlineProps): ReactNode
   return (
     <>
       <Path path={scrimPath} fillType="evenOdd" color={overlayColors.scrim} />
-      <Path path={outlinePath} style="stroke" strokeWidth={1.5} color={overlayColors.line} />
+      <Path
+        path={outlinePath}
+        style="stroke"
+        strokeWidth={strokeWidth}
+        color={overlayColors.line}
+      />
     </>
   );
 }

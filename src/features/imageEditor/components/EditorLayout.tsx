@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.xxs,
   },
-  sideControls: { width: '50%', minWidth: 320, maxWidth: 400, justifyContent: 'center' },
+  sideControls: { width: '50%', minWidth: 320, maxWidth: 400, justifyContent: 'flex-end' },
   panel: { flexGrow: 0 },
 });

@@ -6,10 +6,10 @@ import {
   getBoundingCrop,
   getCropCorners,
   isConvex,
+  roundFraction,
 } from '@/features/images/utils/cropGeometry';
 
 import type { CropMode, Orientation, RatioName } from '../types';
-import { roundFraction } from './stageGeometry';
 
 /** Long edge divided by short edge. */
 export const CROP_RATIOS = { '1:1': 1, '4:3': 4 / 3, '3:2': 3 / 2, '5:7': 7 / 5, A4: Math.SQRT2 };

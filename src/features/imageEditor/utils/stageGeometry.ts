@@ -1,14 +1,11 @@
-import { clamp, round } from 'es-toolkit';
-
 import type { Corners, Point, Rotation } from '@/features/images/types';
-import { mapCorners, reorderCorners } from '@/features/images/utils/cropGeometry';
+import { mapCorners, reorderCorners, roundCorners } from '@/features/images/utils/cropGeometry';
 import { fitSize } from '@/features/images/utils/sizes';
 import type { Size } from '@/lib/services/imageCodec';
 import { spacing } from '@/shared/theme/tokens';
 
 import type { Rect } from '../types';
 
-const FRACTION_DIGIT_COUNT = 5;
 const INVERSE_ROTATIONS: Record<Rotation, Rotation> = { 0: 0, 90: 270, 180: 180, 270: 90 };
 const POINT_ROTATIONS: Record<Rotation, (point: Point) => Point> = {
   0: ({ x, y }) => ({ x, y }),
@@ -16,11 +13,6 @@ const POINT_ROTATIONS: Record<Rotation, (point: Point) => Point> = {
   180: ({ x, y }) => ({ x: 1 - x, y: 1 - y }),
   270: ({ x, y }) => ({ x: y, y: 1 - x }),
 };
-
-/** Removes floating-point error, which could take a value outside the schema's range of 0 to 1. */
-export function roundFraction(value: number): number {
-  return round(clamp(value, 0, 1), FRACTION_DIGIT_COUNT);
-}
 
 function rotateCorners(corners: Corners, rotation: Rotation): Corners {
   return mapCorners(reorderCorners(corners, rotation), POINT_ROTATIONS[rotation]);
@@ -53,8 +45,5 @@ export function convertFromStage(outline: Corners, rotation: Rotation, imageRect
     x: (x - imageRect.x) / imageRect.w,
     y: (y - imageRect.y) / imageRect.h,
   }));
-  return mapCorners(rotateCorners(displayedCorners, INVERSE_ROTATIONS[rotation]), ({ x, y }) => ({
-    x: roundFraction(x),
-    y: roundFraction(y),
-  }));
+  return roundCorners(rotateCorners(displayedCorners, INVERSE_ROTATIONS[rotation]));
 }

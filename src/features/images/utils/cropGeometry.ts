@@ -1,8 +1,10 @@
-import { clamp } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 
 import type { PixelRect, Size } from '@/lib/services/imageCodec';
 
 import type { Corners, Crop, Point, Rotation } from '../types';
+
+const FRACTION_DIGIT_COUNT = 5;
 
 export const FULL_CROP: Crop = { x: 0, y: 0, w: 1, h: 1 };
 
@@ -13,6 +15,15 @@ export function mapCorners(
   'worklet';
   const [topLeft, topRight, bottomRight, bottomLeft] = corners.map(transform);
   return [topLeft, topRight, bottomRight, bottomLeft];
+}
+
+/** Removes floating-point error, which could take a value outside the schema's range of 0 to 1. */
+export function roundFraction(value: number): number {
+  return round(clamp(value, 0, 1), FRACTION_DIGIT_COUNT);
+}
+
+export function roundCorners(corners: Corners): Corners {
+  return mapCorners(corners, ({ x, y }) => ({ x: roundFraction(x), y: roundFraction(y) }));
 }
 
 export function getCropCorners({ x, y, w, h }: Crop): Corners {
