@@ -1,12 +1,12 @@
 export const suggestionStrings = {
   groupLabel: 'Suggested details',
   numberedTitlePrefix: 'Keepsake',
-  fieldNames: {
-    title: 'title',
-    occasion: 'occasion',
-    memoryDate: 'date',
-    senders: 'sender',
-    recipients: 'recipient',
+  actions: {
+    title: 'Use as title',
+    occasion: 'Add occasion',
+    memoryDate: 'Add date',
+    sender: 'Add person',
+    recipient: 'Add person',
   },
   formatFrom: (names: string): string => `From ${names}`,
   formatTo: (names: string): string => `To ${names}`,
@@ -14,5 +14,4 @@ export const suggestionStrings = {
   formatOccasionFrom: (occasion: string, names: string): string => `${occasion}, from ${names}`,
   formatNames: (names: string[]): string =>
     names.length > 2 ? `${names[0]} and others` : names.join(' and '),
-  formatApply: (fieldName: string, value: string): string => `Add ${fieldName}: ${value}`,
 };
