@@ -10,8 +10,7 @@ const POLL_INTERVAL_MS = 500;
 const TIMEOUT_MS = 120_000;
 const PLACEHOLDER_PATTERN = /^\.(.+)\.icloud$/;
 // iOS passes a localised description and no error code.
-const QUOTA_PATTERN =
-  /quota|storage is full|(not enough|insufficient|out of) (\w+ )?(storage|space)/i;
+const QUOTA_PATTERN = /quota|storage is full|(enough|insufficient|out of) (\w+ )?(storage|space)/i;
 
 export interface ICloudFileState {
   isDownloaded: boolean;

@@ -1,6 +1,8 @@
 import { groupBy } from 'es-toolkit';
+import pLimit from 'p-limit';
 
 import type { CloudDrive } from '../drive/types';
+import { MAX_CONCURRENCY } from '../utils/mapConcurrently';
 import { getImagePath, getShard } from './cloudLayout';
 import { pullChanges } from './pullChanges';
 import { pushShard } from './pushShard';
@@ -8,6 +10,8 @@ import type { PushResult, SyncStore } from './types';
 
 /** Stores records as immutable snapshots, one shard a file, on any CloudDrive. */
 export function createDriveSyncStore(drive: CloudDrive, createId: () => string): SyncStore {
+  const limitUploads = pLimit(MAX_CONCURRENCY);
+
   const pushRecords: SyncStore['pushRecords'] = async (allRecords, allFiles, onFilesUploaded) => {
     const result: PushResult = { keptNames: new Map(), uploadErrors: new Map() };
     const filesByShard = groupBy(allFiles, (file) =>
@@ -15,7 +19,8 @@ export function createDriveSyncStore(drive: CloudDrive, createId: () => string):
     );
 
     for (const [shard, records] of Object.entries(groupBy(allRecords, getShard))) {
-      const push = { shard, records, files: filesByShard[shard] ?? [], createId, onFilesUploaded };
+      const files = filesByShard[shard] ?? [];
+      const push = { shard, records, files, createId, limitUploads, onFilesUploaded };
       const { keptName, uploadErrors } = await pushShard(drive, push);
       if (keptName !== null) result.keptNames.set(shard, keptName);
       uploadErrors.forEach((error, memoryId) => result.uploadErrors.set(memoryId, error));

@@ -1,4 +1,5 @@
-import { groupBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
+import type { LimitFunction } from 'p-limit';
 
 import { getFinalName, isTemporaryName } from '../drive/cloudFiles';
 import type { CloudDrive, CloudFile } from '../drive/types';
@@ -11,6 +12,8 @@ import type { Shard, SyncFile } from './types';
 export interface ImagePush {
   shard: Shard;
   files: SyncFile[];
+  /** Shared by the shards that are pushed concurrently. */
+  limitUploads: LimitFunction;
   onFilesUploaded?: (memoryId: string) => void;
 }
 
@@ -55,7 +58,7 @@ export async function pushImages(
 ): Promise<Map<string, unknown>> {
   const cloudNames = await deleteObsoleteImages(drive, push, records);
   const liveFiles = push.files.filter((file) => !hasTombstone(records, getImageName(file)));
-  const filesByMemory = Object.entries(groupBy(liveFiles, ({ memoryId }) => memoryId));
+  const pendingFileCounts = countBy(liveFiles, ({ memoryId }) => memoryId);
   const uploadErrors = new Map<string, unknown>();
 
   async function uploadImage(file: SyncFile): Promise<void> {
@@ -65,10 +68,12 @@ export async function pushImages(
     await drive.waitForUpload(path);
   }
 
-  await mapConcurrently(filesByMemory, async ([memoryId, files]) => {
+  await mapConcurrently(liveFiles, async (file) => {
+    const { memoryId } = file;
     try {
-      await mapConcurrently(files, uploadImage);
-      push.onFilesUploaded?.(memoryId);
+      await push.limitUploads(() => uploadImage(file));
+      pendingFileCounts[memoryId] -= 1;
+      if (pendingFileCounts[memoryId] === 0) push.onFilesUploaded?.(memoryId);
     } catch (error) {
       throwIfFatal(error);
       uploadErrors.set(memoryId, error);

@@ -16,13 +16,28 @@ const envelopeSchema = z.object({
   records: z.array(z.unknown()),
 });
 
-/** Reporting an invalid record is slow, so a snapshot with more than this is not read further. */
-const MAX_INVALID_RECORD_COUNT = 100;
+/** A snapshot with more invalid records than this is not read further. */
+const MAX_INVALID_RECORD_COUNT = 20;
+/** A memory with 20 images has about 1,000 nested values. */
+const MAX_RECORD_VALUE_COUNT = 50_000;
 
 export interface ParsedSnapshot {
   /** The valid records, even of a corrupt snapshot. */
   records: SyncRecord[];
   isCorrupt: boolean;
+}
+
+// zod allocates an issue for each invalid value, so a huge record would exhaust the memory.
+function parseRecord(record: unknown): SyncRecord {
+  const values = [record];
+  for (const value of values) {
+    if (typeof value !== 'object' || value === null) continue;
+    for (const child of Array.isArray(value) ? value : Object.values(value)) {
+      if (values.push(child) <= MAX_RECORD_VALUE_COUNT) continue;
+      throw new Error(`record has more than ${MAX_RECORD_VALUE_COUNT} nested values`);
+    }
+  }
+  return syncRecordSchema.parse(record);
 }
 
 /** Throws only for a newer `formatVersion`. */
@@ -39,7 +54,7 @@ export function parseSnapshot(text: string, shard: Shard): ParsedSnapshot {
   const records: SyncRecord[] = [];
   let invalidCount = 0;
   for (const value of envelope.records) {
-    const record = syncRecordSchema.safeParse(value).data;
+    const [, record] = attempt(() => parseRecord(value));
     if (record && getShard(record) === shard) records.push(record);
     else if (++invalidCount > MAX_INVALID_RECORD_COUNT) break;
   }
@@ -50,7 +65,7 @@ export function parseSnapshot(text: string, shard: Shard): ParsedSnapshot {
 export function serializeSnapshot(records: SyncRecord[]): string {
   const text = JSON.stringify({
     formatVersion: FORMAT_VERSION,
-    records: records.map((record) => syncRecordSchema.parse(record)),
+    records: records.map(parseRecord),
   });
   assertTextSize(new TextEncoder().encode(text).length);
   return text;

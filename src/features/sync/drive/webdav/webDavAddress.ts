@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 
 export const APP_DIRECTORY_NAME = 'KeepsakeArchive';
 
-const SCHEME_PATTERN = /^([a-z]+):\/+/i;
+const SCHEME_PATTERN = /^([a-z]+)[:/]\/+/i;
 const SECURE_SCHEMES = ['https', 'davs', 'webdavs'];
 const INSECURE_SCHEMES = ['http', 'dav', 'webdav'];
 const HOST_PATTERN = /^[^/]*/;
