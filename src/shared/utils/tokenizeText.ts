@@ -12,13 +12,14 @@ export interface Token {
 const UNSPACED_SCRIPTS = ['Han', 'Hiragana', 'Katakana', 'Thai', 'Lao', 'Khmer', 'Myanmar'];
 // The Japanese length and half-width voicing marks belong to no script.
 const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPTS.map((name) => `\\p{Script=${name}}`).join('')}ーｰﾞﾟ]`;
-const SPACED_WORD = `(?:(?!${UNSPACED_CHARACTER})[\\p{L}\\p{N}]\\p{M}*)+`;
+const UNSPACED_RUN = `(?:(?=[\\p{L}\\p{N}])${UNSPACED_CHARACTER}\\p{M}*)+`;
+const LETTER_RUN = `(?:(?!${UNSPACED_CHARACTER})[\\p{L}\\p{N}]\\p{M}*)+`;
+// Apostrophes and soft hyphens do not end a word.
+const GENERAL_WORD = `${LETTER_RUN}(?:['’‘´\`\\u00ad]${LETTER_RUN})*`;
+// A subset of GENERAL_WORD that covers most text, and is several times faster without a JIT.
+const ASCII_WORD = '[a-zA-Z0-9]+(?=[\\s.,!?]|$)';
 
-/** Captures a run of a script without spaces, or else matches a word with its apostrophes. */
-const WORD_PATTERN = new RegExp(
-  `((?:(?=[\\p{L}\\p{N}])${UNSPACED_CHARACTER}\\p{M}*)+)|${SPACED_WORD}(?:['’‘´\`\\u00ad]${SPACED_WORD})*`,
-  'gu',
-);
+const WORD_PATTERN = new RegExp(`(${ASCII_WORD})|(${UNSPACED_RUN})|${GENERAL_WORD}`, 'gu');
 
 /** An apostrophe before a word of its own (O'Dea, l'été), and not before an English ending. */
 const ELISION_PATTERN = /['’‘´`ʼ](?!(?:s|t|d|m|ll|re|ve)?$)/gi;
@@ -38,8 +39,12 @@ function createToken(word: string, start: number): Token {
  */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const { 0: word, 1: unspacedRun, index: start } of text.matchAll(WORD_PATTERN)) {
-    if (unspacedRun) {
+  for (const { 0: word, 1: asciiWord, 2: unspacedRun, index: start } of text.matchAll(
+    WORD_PATTERN,
+  )) {
+    if (asciiWord) {
+      tokens.push({ term: word.toLowerCase(), start, end: start + word.length });
+    } else if (unspacedRun) {
       for (const suffix of word.matchAll(UNSPACED_SUFFIX_PATTERN)) {
         tokens.push(createToken(suffix[1], start + suffix.index));
       }
