@@ -6,6 +6,7 @@ export { PhotoProgressOverlay } from './components/PhotoProgressOverlay';
 export { DetailPickers } from './components/pickers/DetailPickers';
 export { useDraftServices } from './DraftServicesContext';
 export { useAddImages } from './hooks/useAddImages';
+export { useChooseSource } from './hooks/useChooseSource';
 export { useDraft } from './hooks/useDraft';
 export { useEditMemory } from './hooks/useEditMemory';
 export { useExclusiveMutate } from './hooks/useExclusiveMutate';

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import { useRevealMemory } from '@/features/memories';
 import { showError } from '@/lib/services/alerts';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { useToast } from '@/shared/hooks/useToast';
@@ -25,19 +26,14 @@ export function useSaveDraft(draft: Draft): DraftSave {
   const services = useDraftServices();
   const router = useRouter();
   const goBack = useGoBack();
+  const revealMemory = useRevealMemory();
   const { showToast } = useToast();
   const [progress, setProgress] = useState<Progress | null>(null);
-
-  function closeFlow(): void {
-    if (router.canDismiss()) router.dismissAll();
-    else router.replace('/');
-  }
 
   function openSavedMemory(memoryId: string): void {
     if (draft.before && memoryId === draft.id) return goBack();
     if (draft.before) showToast(editorStrings.details.savedAsNew);
-    closeFlow();
-    router.push(`/memory/${memoryId}`);
+    revealMemory(memoryId);
   }
 
   const save = useMutation({
@@ -45,7 +41,9 @@ export function useSaveDraft(draft: Draft): DraftSave {
     onMutate: () => setProgress(null),
     // The form shows the error, unless its memory has been deleted and there is nothing to retry.
     onError: (error) => {
-      if (!findDraft(services, draft.id)) void showError(services.alerts, error).then(closeFlow);
+      if (findDraft(services, draft.id)) return;
+      router.dismissAll();
+      void showError(services.alerts, error);
     },
   });
   const startSave = useExclusiveMutate(save, openSavedMemory);
