@@ -7,7 +7,7 @@ function declareColors(colors: typeof themeColors.light): string {
     .join(' ');
 }
 
-// `content-visibility` skips the layout of rows outside the window, which keeps a page of 10,000
+// `content-visibility` skips the layout of grids outside the window, which keeps a page of 10,000
 // memories quick while the browser's Find still searches all of it.
 export const INDEX_STYLES = `
 :root { color-scheme: light dark; ${declareColors(themeColors.light)} }
@@ -26,8 +26,8 @@ nav { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 24px; }
 nav a { padding: 10px 14px; border: 1px solid var(--border); border-radius: 99px;
   background: var(--surface); font-size: 13px; font-weight: 600; text-decoration: none; }
 nav a:hover { border-color: var(--textPrimary); }
-.grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(250px, 1fr)); gap: 32px 24px; }
-article { content-visibility: auto; contain-intrinsic-size: auto 250px auto 440px; }
+.grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(250px, 1fr)); gap: 32px 24px;
+  margin: -4px -4px 28px; padding: 4px; content-visibility: auto; contain-intrinsic-height: auto calc(var(--count) * 130px + 200px); }
 .cover { position: relative; display: block; aspect-ratio: 1; border-radius: 14px; background: var(--surfaceMuted); }
 .cover img { position: absolute; inset: 0; max-width: 84%; max-height: 84%; margin: auto;
   border-radius: 3px; box-shadow: ${shadows.keepsake}; }
@@ -38,7 +38,8 @@ article { content-visibility: auto; contain-intrinsic-size: auto 250px auto 440p
 dl { display: grid; grid-template-columns: max-content 1fr; gap: 2px 12px; }
 dl, details, .text, .originals { margin-top: 8px; }
 .text { font-size: 16px; font-weight: 400; line-height: 1.5; white-space: pre-wrap; }
+article > .text { max-height: 12.75em; overflow-y: auto; }
 summary { cursor: pointer; }
 footer { margin-top: 56px; padding-top: 16px; border-top: 1px solid var(--border); }
-@media print { nav { display: none; } article { content-visibility: visible; break-inside: avoid; } }
+@media print { nav { display: none; } .grid { content-visibility: visible; } article > .text { max-height: none; } }
 `;

@@ -1,4 +1,4 @@
-import { groupBy, orderBy, partition, sumBy } from 'es-toolkit';
+import { chunk, groupBy, orderBy, partition, sumBy } from 'es-toolkit';
 
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
@@ -11,6 +11,9 @@ import { renderIndexEntry } from './renderIndexEntry';
 
 /** The first bytes of the page. Only a file that starts with them is ever replaced. */
 export const INDEX_SIGNATURE = `<!doctype html><!-- ${FORMAT_HEADER.format} -->`;
+
+// A multiple of every column count, so that consecutive grids look like one.
+const ENTRIES_PER_GRID = 24;
 
 interface Section {
   anchor: string;
@@ -48,12 +51,16 @@ function createSections(entries: IndexEntry[], deletedIds: Set<string>): Section
   ].filter((section) => section.entries.length > 0);
 }
 
+function renderGrid(entries: IndexEntry[]): string {
+  return `<div class="grid" style="--count: ${entries.length}">
+${entries.map(renderIndexEntry).join('\n')}
+</div>`;
+}
+
 function renderSection({ anchor, heading, entries }: Section): string {
   return `<section id="${anchor}">
 <h2>${heading} <small>${commonStrings.formatMemoryCount(entries.length)}</small></h2>
-<div class="grid">
-${entries.map(renderIndexEntry).join('\n')}
-</div>
+${chunk(entries, ENTRIES_PER_GRID).map(renderGrid).join('\n')}
 </section>`;
 }
 
