@@ -7,7 +7,7 @@ import { mergeLabels } from '@/features/memories/services/mergeLabels';
 import { renameLabel } from '@/features/memories/services/renameLabel';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
-import { addImage, addMemory, removeImage } from '../archiveActions';
+import { addImage, addSyncableMemory, removeImage } from '../archiveActions';
 import type { Device } from '../devices';
 import type { Random } from './createRandom';
 
@@ -23,8 +23,8 @@ export async function applyRandomEdit(
   const labels = (await listLabels(device, kind)).slice(0, 3);
 
   const edits = [
-    () => addMemory(device, { title: createUuid(), senders: [pickItem(NAMES)] }, 2),
-    () => addMemory(device, { title: createUuid(), occasion: 'Birthday' }),
+    () => addSyncableMemory(device, { title: createUuid(), senders: [pickItem(NAMES)] }, 2),
+    () => addSyncableMemory(device, { title: createUuid(), occasion: 'Birthday' }),
   ];
   if (memory) {
     edits.push(

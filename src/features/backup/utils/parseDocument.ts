@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { backupStrings } from '@/shared/strings/backup';
 import { UserFacingError } from '@/shared/utils/errors';
+import { hasTooManyJsonValues } from '@/shared/utils/hasTooManyJsonValues';
 
 import { backupDocumentSchema, FORMAT_HEADER, headerSchema } from '../schema';
 import type { BackupDocument } from '../types';
@@ -13,17 +14,6 @@ const ESCAPING_PATH_PATTERN = /^[/\\]|^[a-z]+:[/\\]|(^|[/\\])\.\.([/\\]|$)/i;
 const PATH_KEY_PATTERN = /^(id|extension|fileName|relativePath)$|Ids?$/;
 // The deepest id is `record.fields.tagIds.value[0]`.
 const MAX_ID_DEPTH = 5;
-
-// The app writes under 100,000 values to a document. Tens of millions would exhaust the heap.
-const MAX_VALUE_COUNT = 1_000_000;
-
-function hasTooManyValues(text: string): boolean {
-  if (text.length <= MAX_VALUE_COUNT) return false;
-  const valueStartPattern = /[,[{]/g;
-  let valueCount = 0;
-  while (valueCount <= MAX_VALUE_COUNT && valueStartPattern.test(text)) valueCount++;
-  return valueCount > MAX_VALUE_COUNT;
-}
 
 function hasEscapingPath(value: unknown, isPath = false, depth = 0): boolean {
   if (typeof value === 'string') return isPath && ESCAPING_PATH_PATTERN.test(value);
@@ -42,7 +32,7 @@ function hasEscapingPath(value: unknown, isPath = false, depth = 0): boolean {
  * unusable: a newer `formatVersion`, or an id or path that leaves its directory.
  */
 export function parseDocument(text: string, directoryName: string): BackupDocument | null {
-  if (hasTooManyValues(text)) return null;
+  if (hasTooManyJsonValues(text)) return null;
   const [, value] = attempt((): unknown => JSON.parse(text.replace(BYTE_ORDER_MARK_PATTERN, '')));
   const header = headerSchema.safeParse(value);
   if (!header.success) return null;

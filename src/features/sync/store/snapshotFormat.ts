@@ -1,6 +1,8 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
+import { hasTooManyJsonValues } from '@/shared/utils/hasTooManyJsonValues';
+
 import { assertTextSize } from '../drive/cloudFiles';
 import { syncRecordSchema } from '../schema';
 import { SyncError } from '../SyncError';
@@ -42,6 +44,7 @@ function parseRecord(record: unknown): SyncRecord {
 
 /** Throws only for a newer `formatVersion`. */
 export function parseSnapshot(text: string, shard: Shard): ParsedSnapshot {
+  if (hasTooManyJsonValues(text)) return { records: [], isCorrupt: true };
   const [, json] = attempt((): unknown => JSON.parse(text));
   const formatVersion = versionSchema.safeParse(json).data?.formatVersion ?? 0;
   if (formatVersion > FORMAT_VERSION) {
@@ -68,5 +71,6 @@ export function serializeSnapshot(records: SyncRecord[]): string {
     records: records.map(parseRecord),
   });
   assertTextSize(new TextEncoder().encode(text).length);
+  if (hasTooManyJsonValues(text)) throw new Error(`${records.length} records hold too many values`);
   return text;
 }
