@@ -10,6 +10,7 @@ test('tools', async ({ page }) => {
   await page.getByRole('radio', { name: 'Back' }).click();
   await getButton(page, 'Extra, image 2 of 3').click();
   await page.getByRole('radio', { name: 'Inside' }).click();
+  await expect(page.getByRole('img', { name: 'Cropped image' })).toBeVisible();
   await saveScreenshots(page, 'imageEditor-side');
 
   await getButton(page, 'Front, image 1 of 3').click();
@@ -32,6 +33,25 @@ test('tools', async ({ page }) => {
   await saveScreenshots(page, 'imageEditor-ratio');
 });
 
+test('last image', async ({ page }) => {
+  await openImageEditor(page, ['cat-painting-front.jpg']);
+  await getButton(page, 'Delete').click();
+  await saveScreenshots(page, 'imageEditor-delete');
+});
+
+test('no images', async ({ page }) => {
+  await openApp(page, '/add?photoAccess=denied');
+  await getButton(page, /Photo library/).click();
+  await page.waitForURL(/library/);
+  // A reload would discard the empty draft, so the route changes within the page.
+  await page.evaluate(() => {
+    history.pushState(null, '', location.pathname.replace('library', 'images'));
+    dispatchEvent(new PopStateEvent('popstate'));
+  });
+  await expect(page.getByText('No images yet')).toBeVisible();
+  await saveScreenshots(page, 'imageEditor-empty');
+});
+
 test('magnifier', async ({ page }) => {
   await openImageEditor(page, CARD_PHOTOS.slice(0, 1));
   await expect(page.getByRole('img', { name: 'Cropped image' })).toBeVisible();
@@ -43,11 +63,16 @@ test('magnifier', async ({ page }) => {
   await page.screenshot({ path: 'screenshots/imageEditor-magnifier.jpg' });
 });
 
-test('twenty images, then a failed preview', async ({ page }) => {
+test('twenty images, a loading preview and a failed one', async ({ page }) => {
   await openImageEditor(page, Array(20).fill('ferry-ticket-front.jpg'));
   await getButton(page, 'Add images').click();
   await saveScreenshots(page, 'imageEditor-limit');
   await pressAlertButton(page, 'OK');
+
+  // The browser's codec encodes through toBlob, so this leaves the next preview loading.
+  await page.evaluate(() => (HTMLCanvasElement.prototype.toBlob = () => {}));
+  await getButton(page, 'Extra, image 10 of 20').click();
+  await saveScreenshots(page, 'imageEditor-loading');
 
   await openApp(page, `${page.url().split('?')[0]}?disk=full`);
   await getButton(page, 'Extra, image 10 of 20').click();

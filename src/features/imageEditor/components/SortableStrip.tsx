@@ -40,18 +40,21 @@ export function SortableStrip({
 
   function renderThumbnail({ item, index }: { item: MemoryImage; index: number }): ReactNode {
     return (
-      <StripThumbnail
-        image={item}
-        label={commonStrings.roles[item.role]}
-        isSelected={item.id === imageIds[selectedIndex]}
-        aria-label={imageStrings.formatImageLabel(item.role, index + 1, images.length)}
-        accessibilityActions={[
-          ...(index > 0 ? [MOVE_EARLIER] : []),
-          ...(index < images.length - 1 ? [MOVE_LATER] : []),
-        ]}
-        onAccessibilityAction={({ nativeEvent }) => moveImage(index, nativeEvent.actionName)}
-        onPress={() => onSelect(item.id)}
-      />
+      // On some Android devices the drag gesture keeps taps from reaching a plain Pressable.
+      <Sortable.Touchable onTap={() => onSelect(item.id)}>
+        <StripThumbnail
+          image={item}
+          label={commonStrings.roles[item.role]}
+          isSelected={item.id === imageIds[selectedIndex]}
+          aria-label={imageStrings.formatImageLabel(item.role, index + 1, images.length)}
+          accessibilityActions={[
+            ...(index > 0 ? [MOVE_EARLIER] : []),
+            ...(index < images.length - 1 ? [MOVE_LATER] : []),
+          ]}
+          onAccessibilityAction={({ nativeEvent }) => moveImage(index, nativeEvent.actionName)}
+          onPress={() => onSelect(item.id)}
+        />
+      </Sortable.Touchable>
     );
   }
 

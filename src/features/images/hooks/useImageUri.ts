@@ -13,8 +13,11 @@ export function useImageUri(
 ): UseQueryResult<string> {
   const services = useServices();
   return useQuery({
-    queryKey: ['imageUri', getCopyPath(image, resolution)],
+    queryKey: ['imageUri', image.id, getCopyPath(image, resolution)],
     queryFn: ({ signal }) => getImageUri(services, image, resolution, signal),
+    // After an edit, the previous copy of the same image stays until the new one is ready.
+    placeholderData: (previousUri, previousQuery) =>
+      previousQuery?.queryKey.includes(image.id) ? previousUri : undefined,
     enabled: image.hasOriginal !== false,
   });
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { delay, uniq } from 'es-toolkit';
 
 import type { StoredPath } from '@/lib/services/fileStorage';
 import type { Services } from '@/lib/services/types';
@@ -11,6 +11,8 @@ import {
   getThumbnailPath,
   IMAGE_DIRECTORIES,
 } from '../utils/imagePaths';
+
+const MAX_UNINTERRUPTED_IMAGE_COUNT = 100;
 
 interface ImageFile {
   imageId: string;
@@ -40,6 +42,8 @@ export async function deleteImageFiles(services: Services, imageIds: string[]): 
     await deleteShardFiles(services, IMAGE_DIRECTORIES, shardName, ({ imageId }) =>
       deletedIds.has(imageId),
     );
+    // Deleting is synchronous on a phone, so a bulk deletion yields to touches and rendering.
+    if (imageIds.length > MAX_UNINTERRUPTED_IMAGE_COUNT) await delay(0);
   }
 }
 

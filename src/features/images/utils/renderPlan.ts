@@ -2,7 +2,6 @@ import type { ImageTransform, PixelRect, Size } from '@/lib/services/imageCodec'
 
 import type { Corners, EditedImage, ImageEdits } from '../types';
 import {
-  FULL_CROP,
   getBoundingCrop,
   getPixelRect,
   isConvex,
