@@ -17,6 +17,7 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
+  globalSetup: '<rootDir>/test/globalSetup.js',
   testEnvironment: '<rootDir>/test/environment.js',
   setupFiles: [
     '@shopify/react-native-skia/jestSetup.js',

@@ -10,6 +10,8 @@ configure({ asyncUtilTimeout: 20_000 });
 
 /** Renders the real routes at `url`. */
 export async function renderApp(services: TestServices, url = '/'): Promise<void> {
+  // Recognition, sync and rendering update the screen at times that no act() call can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => {

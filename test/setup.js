@@ -1,10 +1,10 @@
-import { removeTemporaryDirectories } from './node/createTemporaryDirectory';
 import { setWindow } from './setWindow';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('expo-camera', () => require('./fakeCamera'));
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: require('./MockModal').MockModal,
@@ -13,7 +13,12 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 // expo-router/testing-library installs this mock, which lacks what react-native-sortables needs.
 jest.mock('react-native-reanimated/mock', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
-  return { __esModule: true, ...reanimated, default: { ...reanimated.default } };
+  return {
+    __esModule: true,
+    ...reanimated,
+    useScrollViewOffset: () => reanimated.useSharedValue(0),
+    default: { ...reanimated.default },
+  };
 });
 
 // Jest has no layout, and FlashList renders no rows until it has measured itself.
@@ -25,4 +30,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(() => setWindow());
-afterAll(removeTemporaryDirectories);

@@ -17,6 +17,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fffcf6 !important;
+}
+
 /* The stand-in for the system alert. */
 .alert-backdrop {
   position: fixed;
