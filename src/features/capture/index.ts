@@ -1,0 +1,2 @@
+export { CaptureScreen } from './screens/CaptureScreen';
+export { RetakeScreen } from './screens/RetakeScreen';

@@ -1,0 +1,28 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { openCamera } from '@test/captureActions';
+import { createTestServices } from '@test/createTestServices';
+import { createPhotoUris } from '@test/editor/draftFixtures';
+import { pressButton } from '@test/renderApp';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices({ openSystemSettings: jest.fn() });
+  await openCamera(services, { permissionStatus: 'denied' });
+  await screen.findByText('The camera is turned off');
+});
+
+it('opens the system settings from the explanation', async () => {
+  await pressButton('Open settings');
+
+  await waitFor(() => expect(services.openSystemSettings).toHaveBeenCalled());
+});
+
+it('still imports from the photo library', async () => {
+  services.photoLibrary.pickedUris = await createPhotoUris(2);
+
+  await pressButton('Photo library');
+
+  expect(await screen.findByText('2 of 20')).toBeOnTheScreen();
+});
