@@ -30,7 +30,7 @@ export function SlideImage({
     if (isMissing) onVisible();
   }, [isMissing, onVisible]);
 
-  if (isMissing) {
+  if (isMissing || uri === undefined) {
     return (
       <KeepsakeImage
         image={image}
@@ -40,7 +40,6 @@ export function SlideImage({
       />
     );
   }
-  if (uri === undefined) return null;
   return (
     <Image
       accessible

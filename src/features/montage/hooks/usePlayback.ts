@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/lib/services/ServicesContext';
-
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '@/shared/hooks/useIsAppActive';
 
 interface PlaybackOptions {
   slideCount: number;

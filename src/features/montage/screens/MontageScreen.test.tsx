@@ -1,12 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { AppState } from 'react-native';
 
 import { addMemory, storeStubImages } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 import { createSavedMemory } from '@test/editor/draftFixtures';
 import { playImage } from '@test/playImage';
 import { pressButton, renderApp } from '@test/renderApp';
+import { setAppState } from '@test/setAppState';
 
 import { MontageScreen } from './MontageScreen';
 
@@ -47,8 +47,7 @@ it('replays from the first image after the end', async () => {
 it('does not advance in the background', async () => {
   await openMontage();
   await screen.findByText('1 of 2');
-  const [, handleChange] = AppState.addEventListener.mock.lastCall;
-  act(() => handleChange('background'));
+  await setAppState('background');
 
   await playImage('Robin', 10_000);
 

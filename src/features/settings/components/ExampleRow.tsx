@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useRevealMemory } from '@/features/memories';
 import { addExample } from '@/features/memories/services/addExample';
 import { getExampleId } from '@/features/memories/services/getExampleId';
 import { useArchiveQuery } from '@/lib/query/useArchiveQuery';
@@ -13,12 +13,12 @@ import { settingsStrings } from '@/shared/strings/settings';
 /** Offers the example once the welcome card no longer does. */
 export function ExampleRow(): ReactNode {
   const services = useServices();
-  const router = useRouter();
+  const revealMemory = useRevealMemory();
   const wasOffered = useSetting('exampleOffered');
   const { data: exampleId } = useArchiveQuery(['exampleId'], getExampleId);
   const { mutate: showExample, isPending } = useMutation({
     mutationFn: () => addExample(services),
-    onSuccess: (memoryId) => router.navigate(`/memory/${memoryId}`),
+    onSuccess: (memoryId) => revealMemory(memoryId),
   });
 
   if (!wasOffered || exampleId !== null) return null;

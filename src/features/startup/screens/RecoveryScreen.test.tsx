@@ -1,0 +1,41 @@
+import { render, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { createTestServices } from '@test/createTestServices';
+import { pressButton, renderApp } from '@test/renderApp';
+
+import { LaunchGate } from '../components/LaunchGate';
+
+// Jest has no native view to report the insets.
+const renderGate = (load) =>
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <LaunchGate load={load}>{(text) => <Text>{text}</Text>}</LaunchGate>
+    </SafeAreaInsetsContext>,
+  );
+
+it('names the cause of a failed launch', async () => {
+  renderGate(() => Promise.reject(new Error('database or disk is full')));
+
+  expect(await screen.findByText(/Not enough space on this device/)).toBeOnTheScreen();
+});
+
+it('launches again on Try again', async () => {
+  renderGate(
+    jest.fn().mockRejectedValueOnce(new Error('Injected failure')).mockResolvedValue('Launched'),
+  );
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Launched')).toBeOnTheScreen();
+});
+
+it('replaces a screen that throws while rendering', async () => {
+  jest.spyOn(console, 'error').mockImplementation(noop);
+
+  await renderApp(await createTestServices(), '/montage?query=invalid');
+
+  expect(await screen.findByText(/Nothing has been deleted/)).toBeOnTheScreen();
+});
