@@ -22,6 +22,11 @@ div:has(+ input[role='switch']) {
   background-color: #fffcf6 !important;
 }
 
+/* expo-camera mirrors a webcam's live view, which makes a card unreadable. */
+video {
+  transform: none !important;
+}
+
 /* The stand-in for the system alert. */
 .alert-backdrop {
   position: fixed;
