@@ -3,7 +3,7 @@ import { saveScreenshots } from '../support/saveScreenshots';
 
 test('sample archive', async ({ page }) => {
   await openApp(page, '/timeline?archive=samples');
-  await getButton(page, /^Rocket to the moon/)
+  await getButton(page, /^My family/)
     .locator('img')
     .waitFor();
   await saveScreenshots(page, 'timeline');

@@ -6,24 +6,26 @@ import { listDeletedImageIds } from '../records/purgeDeletedFiles';
 import { queryJson } from '../tables/sql';
 
 type ReferencedImage = Pick<EditedImage, 'id' | 'edits'>;
+type ImageRow = ReferencedImage & { rowId: number };
 
 // This runs at launch, so the first screen's queries get a turn between pages.
 const PAGE_SIZE = 1000;
 
 /** Lists every image whose files must stay, including deleted ones that are retained for sync. */
 export async function listReferencedImages(services: Services): Promise<ReferencedImage[]> {
-  const images: ReferencedImage[] = [];
-  let page: ReferencedImage[];
+  const images: ImageRow[] = [];
+  let page: ImageRow[];
   do {
-    [page] = await queryJson<ReferencedImage[]>(
+    [page] = await queryJson<ImageRow[]>(
       services.database,
-      `SELECT json_group_array(json_object('id', id, 'edits', json(edits))) AS json
-       FROM (SELECT id, edits FROM images WHERE id > ? ORDER BY id LIMIT ${PAGE_SIZE})`,
-      [images.at(-1)?.id ?? ''],
+      `SELECT json_group_array(json_object('rowId', rowId, 'id', id, 'edits', json(edits))) AS json
+       FROM (SELECT rowid AS rowId, id, edits FROM images
+             WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_SIZE})`,
+      [images.at(-1)?.rowId ?? 0],
     );
     images.push(...page);
   } while (page.length === PAGE_SIZE);
 
   const retainedIds = await listDeletedImageIds(services, 'retained');
-  return images.concat(retainedIds.map((id) => ({ id, edits: NO_EDITS })));
+  return [...images, ...retainedIds.map((id) => ({ id, edits: NO_EDITS }))];
 }

@@ -28,15 +28,19 @@ interface TimelineListProps {
 
 export function TimelineList({ rows, layout, onScroll }: TimelineListProps): ReactNode {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const { windowQuery, updatePosition, scrollToRow } = useTimelineScroll(listRef, rows, layout);
+  const { windowQuery, updatePosition, prepareJump, finishJump } = useTimelineScroll(
+    listRef,
+    rows,
+    layout,
+  );
   const { data: timelineWindow, error, refetch } = windowQuery;
   const [isYearSheetVisible, setIsYearSheetVisible] = useState(false);
   const openYearSheet = (): void => setIsYearSheetVisible(true);
   useScrollToTop(listRef);
 
-  function jumpToYear(row: YearRow): void {
+  function selectYear(row: YearRow): void {
     setIsYearSheetVisible(false);
-    scrollToRow(rows.indexOf(row));
+    prepareJump(rows.indexOf(row));
   }
 
   function handleScroll(): void {
@@ -65,6 +69,8 @@ export function TimelineList({ rows, layout, onScroll }: TimelineListProps): Rea
       <FlashList
         ref={listRef}
         data={rows}
+        // With keys, FlashList holds the visible rows still while it measures those above them.
+        keyExtractor={(_row, index) => String(index)}
         getItemType={({ type }) => type}
         renderItem={renderRow}
         stickyHeaderIndices={rows.flatMap(({ type }, index) => (type === 'year' ? index : []))}
@@ -78,14 +84,14 @@ export function TimelineList({ rows, layout, onScroll }: TimelineListProps): Rea
           </LargeTitle>
         }
         ListHeaderComponentStyle={styles.header}
-        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={handleScroll}
         contentContainerStyle={styles.content}
       />
       <YearSheet
         visible={isYearSheetVisible}
         years={rows.filter((row) => row.type === 'year')}
-        onSelect={jumpToYear}
+        onSelect={selectYear}
+        onDismissed={finishJump}
         onClose={() => setIsYearSheetVisible(false)}
       />
     </>

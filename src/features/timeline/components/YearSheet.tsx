@@ -17,14 +17,15 @@ interface YearSheetProps {
   years: YearRow[];
   onSelect: (year: YearRow) => void;
   onClose: () => void;
+  onDismissed: () => void;
 }
 
-export function YearSheet({ visible, years, onSelect, onClose }: YearSheetProps): ReactNode {
+export function YearSheet({ years, onSelect, ...sheetProps }: YearSheetProps): ReactNode {
   const styles = useStyles(themedStyles);
   const { isLargeText } = useLayout();
 
   return (
-    <Sheet visible={visible} title={timelineStrings.jumpToYear} onClose={onClose}>
+    <Sheet {...sheetProps} title={timelineStrings.jumpToYear}>
       <View style={styles.grid}>
         {years.map((row) => (
           <View key={row.year} style={[styles.cell, isLargeText && styles.wideCell]}>

@@ -14,7 +14,9 @@ interface TimelineScroll {
   windowQuery: UseQueryResult<TimelineWindow>;
   /** For the list's `onScroll`. */
   updatePosition: () => void;
-  scrollToRow: (rowIndex: number) => void;
+  /** Starts reading the memories at the row that `finishJump` will show. */
+  prepareJump: (rowIndex: number) => void;
+  finishJump: () => void;
 }
 
 /** Reads the memories at the scroll position, and keeps that position when the tiles resize. */
@@ -25,6 +27,7 @@ export function useTimelineScroll(
 ): TimelineScroll {
   const { activeMemoryId } = useSplitView();
   const firstVisibleIndex = useRef(0);
+  const jumpRowIndex = useRef<number | null>(null);
   const [startIndex, setStartIndex] = useState(0);
   const windowQuery = useArchiveQuery(
     ['timelineWindow', startIndex],
@@ -39,7 +42,23 @@ export function useTimelineScroll(
 
   function scrollToRow(rowIndex: number, viewPosition = 0): void {
     moveWindowToRow(rowIndex);
-    void listRef.current?.scrollToIndex({ index: rowIndex, viewPosition, animated: false });
+    // Without the offset, rounding can leave the previous year's heading pinned.
+    void listRef.current?.scrollToIndex({
+      index: rowIndex,
+      viewPosition,
+      viewOffset: 1,
+      animated: false,
+    });
+  }
+
+  function prepareJump(rowIndex: number): void {
+    jumpRowIndex.current = rowIndex;
+    moveWindowToRow(rowIndex);
+  }
+
+  function finishJump(): void {
+    if (jumpRowIndex.current !== null) scrollToRow(jumpRowIndex.current);
+    jumpRowIndex.current = null;
   }
 
   const restorePosition = useEffectEvent(() => {
@@ -57,6 +76,7 @@ export function useTimelineScroll(
   return {
     windowQuery,
     updatePosition: () => moveWindowToRow(listRef.current?.getFirstVisibleIndex() ?? 0),
-    scrollToRow,
+    prepareJump,
+    finishJump,
   };
 }

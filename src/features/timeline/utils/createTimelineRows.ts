@@ -3,6 +3,12 @@ import type { SectionSegment, TimelineRow, TimelineSection, YearRow } from '../t
 // A month's heading needs the width of two tiles.
 const MIN_COLUMN_SPAN = 2;
 
+/** A month takes the whole row unless another could fit beside it. */
+function getColumnSpan(memoryCount: number, columnCount: number): number {
+  const columnSpan = Math.max(memoryCount, MIN_COLUMN_SPAN);
+  return columnSpan + MIN_COLUMN_SPAN <= columnCount ? columnSpan : columnCount;
+}
+
 /**
  * Lays out the whole Timeline from the counts alone, so that the list can jump to any year before
  * its memories are read. Short months of one year share a row where there is room.
@@ -26,7 +32,7 @@ export function createTimelineRows(
     }
     yearRow.memoryCount += memoryCount;
 
-    const columnSpan = Math.min(columnCount, Math.max(memoryCount, MIN_COLUMN_SPAN));
+    const columnSpan = getColumnSpan(memoryCount, columnCount);
     for (let offset = 0; offset < memoryCount; offset += columnCount) {
       if (columnSpan > freeColumnCount) {
         segments = [];
