@@ -41,7 +41,7 @@ export function SegmentedTabs<Value extends string>({
               role="tab"
               aria-label={option.label}
               aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
+              onPress={isSelected ? undefined : () => onChange(option.value)}
               style={styles.tab}
             >
               <View style={[styles.label, isSelected && styles.selectedLabel]}>

@@ -83,6 +83,7 @@ export function TextField({
 const themedStyles = createThemedStyles((colors) => ({
   container: { gap: 6 },
   box: {
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ export const galleryStrings = {
   segments: { all: 'All', treasured: 'Treasured', recent: 'Recently added' },
   allMemories: 'All memories',
   needsDetails: 'Needs details',
+  chipsError: 'Your occasions and tags didn’t load.',
   showAll: 'Show all memories',
   select: 'Select',
   selectAll: 'Select all',

@@ -17,7 +17,12 @@ export const textStyles = {
   },
   headlineItalic: { fontFamily: 'Newsreader_400Regular_Italic', fontSize: 26, lineHeight: 32 },
   title: { fontFamily: 'Newsreader_500Medium', fontSize: 20, lineHeight: 26 },
-  itemTitle: { fontFamily: 'Newsreader_500Medium', fontSize: 17, lineHeight: 22 },
+  itemTitle: {
+    fontFamily: 'Newsreader_500Medium',
+    fontSize: 17,
+    lineHeight: 22,
+    letterSpacing: -0.2,
+  },
   paragraph: { fontFamily: 'Newsreader_400Regular', fontSize: 18, lineHeight: 27 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 21 },
   bodyMedium: { fontFamily: 'Inter_500Medium', fontSize: 15, lineHeight: 21 },

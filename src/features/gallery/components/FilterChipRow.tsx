@@ -3,15 +3,24 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/shared/components/Chip';
+import { Notice } from '@/shared/components/Notice';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { commonStrings } from '@/shared/strings/common';
+import { galleryStrings } from '@/shared/strings/gallery';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
 
 import type { GalleryFilter } from '../hooks/useGalleryFilter';
+import { useRefetchArchive } from '../hooks/useRefetchArchive';
 
 /** A virtualised row, because an archive can have hundreds of tags. */
 export function FilterChipRow({ filter }: { filter: GalleryFilter }): ReactNode {
-  const { chips, selectedChip, updateFilter } = filter;
+  const { chips, error, selectedChip, updateFilter } = filter;
+  const refetchArchive = useRefetchArchive();
 
+  if (error && !chips) {
+    const action = { label: commonStrings.retry, onPress: () => void refetchArchive() };
+    return <Notice tone="error" message={galleryStrings.chipsError} action={action} />;
+  }
   if (!chips) {
     return (
       <View style={styles.skeletons}>

@@ -7,6 +7,7 @@ import { ADD_BUTTON_CLEARANCE, AddButton, useScrollActivity } from '@/features/n
 import { playLightHaptic } from '@/shared/utils/haptics';
 
 import { useGalleryFilter } from '../hooks/useGalleryFilter';
+import { useRefetchArchive } from '../hooks/useRefetchArchive';
 import type { Selection } from '../hooks/useSelection';
 import { GalleryEmptyState } from './GalleryEmptyState';
 import { GalleryHeader } from './GalleryHeader';
@@ -20,6 +21,7 @@ export function GalleryGrid({ selection }: { selection: Selection }): ReactNode 
   // A new filter clears the selection, so that a bulk action never reaches a hidden memory.
   const filter = useGalleryFilter(clearSelection);
   const list = useMemories(filter.query);
+  const refetchArchive = useRefetchArchive();
   const hasMemories = Boolean(list.items?.length);
   const isLoading = list.isPlaceholderData || (!list.items && !list.error);
   const hasFilters = hasMemories || isLoading || !isEqual(filter.query, {});
@@ -33,7 +35,8 @@ export function GalleryGrid({ selection }: { selection: Selection }): ReactNode 
     <>
       {selectedIds && <SelectionTitle selection={selection} query={filter.query} />}
       <MemoryGrid
-        list={list}
+        // What made the list fail has usually made the chips and notices fail too.
+        list={{ ...list, retry: () => void refetchArchive() }}
         layout={layout}
         header={
           <GalleryHeader

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BackupNotice } from '@/features/backup';
 import { DraftNotice } from '@/features/editor';
@@ -15,6 +15,9 @@ import type { GalleryFilter } from '../hooks/useGalleryFilter';
 import type { Selection } from '../hooks/useSelection';
 import { ExampleNotice } from './ExampleNotice';
 import { FilterChipRow } from './FilterChipRow';
+
+/** In a narrower window, the title and two labelled buttons do not fit on one row. */
+const MIN_LABELED_MONTAGE_WIDTH = 360;
 
 const SEGMENT_OPTIONS = (['all', 'treasured', 'recent'] as const).map((value) => ({
   value,
@@ -34,11 +37,15 @@ export function GalleryHeader({
   hasFilters,
   hasMemories,
 }: GalleryHeaderProps): ReactNode {
+  const montageVariant = useWindowDimensions().width < MIN_LABELED_MONTAGE_WIDTH ? 'icon' : 'pill';
+
   return (
     <View style={styles.header}>
       {!selection.selectedIds && (
         <LargeTitle title={commonStrings.tabs.gallery}>
-          {hasMemories && <PlayMontageButton query={filter.query} title={filter.title} />}
+          {hasMemories && (
+            <PlayMontageButton variant={montageVariant} query={filter.query} title={filter.title} />
+          )}
           {hasMemories && <Chip label={galleryStrings.select} onPress={selection.startSelection} />}
         </LargeTitle>
       )}

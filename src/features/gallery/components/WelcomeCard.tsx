@@ -13,7 +13,7 @@ import { WelcomeCollage } from './WelcomeCollage';
 
 /** Height of everything but the collage in portrait, from the status bar to the tab bar. */
 const SURROUNDING_HEIGHT = 580;
-const MIN_COLLAGE_HEIGHT = 140;
+const MIN_COLLAGE_HEIGHT = 110;
 
 const strings = galleryStrings.welcome;
 

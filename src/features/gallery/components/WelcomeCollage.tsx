@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, useStyles } from '@/shared/theme/themedStyles';
-import { durationsMs, radii, shadows } from '@/shared/theme/tokens';
+import { durationsMs, radii, shadows, spacing } from '@/shared/theme/tokens';
 
 const CANVAS_WIDTH = 348;
 const CANVAS_HEIGHT = 284;
@@ -39,7 +39,7 @@ interface WelcomeCollageProps {
 
 export function WelcomeCollage({ maxWidth, maxHeight }: WelcomeCollageProps): ReactNode {
   const styles = useStyles(themedStyles);
-  const scale = Math.min(maxWidth / CANVAS_WIDTH, maxHeight / CANVAS_HEIGHT);
+  const scale = Math.min((maxWidth - spacing.xl) / CANVAS_WIDTH, maxHeight / CANVAS_HEIGHT);
 
   return (
     <View

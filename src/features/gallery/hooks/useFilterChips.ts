@@ -4,12 +4,12 @@ import { useLabels, useMemoryCount } from '@/features/memories';
 import type { LabelSummary } from '@/features/memories/types';
 import { galleryStrings } from '@/shared/strings/gallery';
 
-import type { FilterChip } from '../types';
+import type { CollectionKind, FilterChip } from '../types';
 import { createLabelQuery, formatLabelName } from '../utils/labelFilters';
 
 const NEEDS_DETAILS_QUERY = { needsDetails: true };
 
-function createLabelChips(kind: 'occasion' | 'tag', labels: LabelSummary[]): FilterChip[] {
+function createLabelChips(kind: CollectionKind, labels: LabelSummary[]): FilterChip[] {
   return orderBy(labels, ['memoryCount'], ['desc']).map(({ id, name, memoryCount }) => ({
     id,
     label: formatLabelName(kind, name),
@@ -18,21 +18,23 @@ function createLabelChips(kind: 'occasion' | 'tag', labels: LabelSummary[]): Fil
   }));
 }
 
-/** Every chip, the most used of each kind first. Undefined until all of them have loaded. */
-export function useFilterChips(): FilterChip[] | undefined {
-  const occasions = useLabels('occasion').data;
-  const tags = useLabels('tag').data;
-  const needsDetailsCount = useMemoryCount(NEEDS_DETAILS_QUERY).data?.memoryCount;
+/** Every chip, the most used of each kind first. `chips` is undefined until all have loaded. */
+export function useFilterChips(): { chips?: FilterChip[]; error: Error | null } {
+  const occasions = useLabels('occasion');
+  const tags = useLabels('tag');
+  const needsDetails = useMemoryCount(NEEDS_DETAILS_QUERY);
+  const error = occasions.error ?? tags.error ?? needsDetails.error;
 
-  if (!occasions || !tags || needsDetailsCount === undefined) return undefined;
-  return [
+  if (!occasions.data || !tags.data || !needsDetails.data) return { error };
+  const chips = [
     {
       id: 'needsDetails',
       label: galleryStrings.needsDetails,
       query: NEEDS_DETAILS_QUERY,
-      memoryCount: needsDetailsCount,
+      memoryCount: needsDetails.data.memoryCount,
     },
-    ...createLabelChips('occasion', occasions),
-    ...createLabelChips('tag', tags),
+    ...createLabelChips('occasion', occasions.data),
+    ...createLabelChips('tag', tags.data),
   ];
+  return { chips, error };
 }

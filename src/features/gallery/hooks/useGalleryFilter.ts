@@ -23,6 +23,8 @@ export interface GalleryFilter {
   /** The chips that have memories, and the selected one. Undefined while they load. */
   chips: FilterChip[] | undefined;
   selectedChip: FilterChip | undefined;
+  /** Why the chips could not be read. */
+  error: Error | null;
   query: MemoryQuery;
   /** Names the filtered set, such as "Treasured · Birthday". */
   title: string;
@@ -31,7 +33,8 @@ export interface GalleryFilter {
 
 export function useGalleryFilter(onChange: () => void): GalleryFilter {
   const [{ segment, chipId }, setState] = useState<FilterState>({ segment: 'all', chipId: null });
-  const chips = useFilterChips()?.filter(({ id, memoryCount }) => memoryCount > 0 || id === chipId);
+  const { chips: allChips, error } = useFilterChips();
+  const chips = allChips?.filter(({ id, memoryCount }) => memoryCount > 0 || id === chipId);
   const selectedChip = chips?.find(({ id }) => id === chipId);
   const titleParts = compact([
     segment !== 'all' && galleryStrings.segments[segment],
@@ -47,6 +50,7 @@ export function useGalleryFilter(onChange: () => void): GalleryFilter {
     segment,
     chips,
     selectedChip,
+    error,
     query: { ...SEGMENT_QUERIES[segment], ...selectedChip?.query },
     title: titleParts.join(' · ') || galleryStrings.allMemories,
     updateFilter,

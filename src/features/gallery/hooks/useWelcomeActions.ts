@@ -1,10 +1,11 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 
 import { addExample } from '@/features/memories/services/addExample';
-import { ARCHIVE_QUERY_KEY } from '@/lib/query/refreshOnArchiveChange';
 import { useServices } from '@/lib/services/ServicesContext';
 import { useSaveSettings } from '@/lib/settings/useSetting';
+
+import { useRefetchArchive } from './useRefetchArchive';
 
 interface WelcomeActions {
   addFirstMemory: () => void;
@@ -16,14 +17,14 @@ interface WelcomeActions {
 export function useWelcomeActions(): WelcomeActions {
   const services = useServices();
   const router = useRouter();
-  const queryClient = useQueryClient();
+  const refetchArchive = useRefetchArchive();
   const saveSettings = useSaveSettings();
 
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       await addExample(services);
       // Gallery must count the example before exampleOffered is set, or its empty state flashes.
-      await queryClient.invalidateQueries({ queryKey: [ARCHIVE_QUERY_KEY] });
+      await refetchArchive();
       await services.settings.saveState({ exampleOffered: true });
     },
   });

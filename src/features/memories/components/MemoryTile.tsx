@@ -10,12 +10,13 @@ import { memoryTileStrings } from '@/shared/strings/memoryTile';
 import { spacing } from '@/shared/theme/tokens';
 
 import type { MemorySummary } from '../types';
-import { formatMemoryCaption } from './formatMemoryCaption';
+import { formatCaptionDate, formatMemoryCaption } from './formatMemoryCaption';
 import { MemoryCover } from './MemoryCover';
 import { TileMark } from './TileMark';
 import type { TileLayout } from './useTileLayout';
 
-const MIN_SERIF_TITLE_WIDTH = 120;
+/** A narrower tile has a smaller title and omits the occasion. */
+const MIN_FULL_TILE_WIDTH = 120;
 
 interface MemoryTileProps {
   memory: MemorySummary;
@@ -36,9 +37,10 @@ function getAccessibilityLabel(memory: MemorySummary): string {
   ]).join(', ');
 }
 
-function getCaption(memory: MemorySummary, { density }: TileLayout): string | null {
-  if (density === 'regular') return formatMemoryCaption(memory);
-  return memory.memoryDate ? null : commonStrings.dateUnknown;
+function getCaption(memory: MemorySummary, { density, tileWidth }: TileLayout): string | null {
+  if (density === 'compact') return memory.memoryDate ? null : commonStrings.dateUnknown;
+  if (tileWidth < MIN_FULL_TILE_WIDTH) return formatCaptionDate(memory.memoryDate);
+  return formatMemoryCaption(memory);
 }
 
 export function MemoryTile({
@@ -50,7 +52,7 @@ export function MemoryTile({
   onLongPress,
 }: MemoryTileProps): ReactNode {
   const caption = getCaption(memory, layout);
-  const titleVariant = layout.tileWidth >= MIN_SERIF_TITLE_WIDTH ? 'itemTitle' : 'caption';
+  const titleVariant = layout.tileWidth >= MIN_FULL_TILE_WIDTH ? 'itemTitle' : 'caption';
 
   return (
     <AppPressable

@@ -5,8 +5,11 @@ import { commonStrings } from '@/shared/strings/common';
 import type { MemorySummary } from '../types';
 import { formatMemoryDate } from '../utils/memoryDate';
 
+export function formatCaptionDate(memoryDate: string | null): string {
+  return memoryDate ? formatMemoryDate(memoryDate, 'short') : commonStrings.dateUnknown;
+}
+
 /** Returns the line under a memory's title, such as "Birthday · 14 Jun 2024". */
 export function formatMemoryCaption({ occasion, memoryDate }: MemorySummary): string {
-  const date = memoryDate ? formatMemoryDate(memoryDate, 'short') : commonStrings.dateUnknown;
-  return compact([occasion?.name, date]).join(' · ');
+  return compact([occasion?.name, formatCaptionDate(memoryDate)]).join(' · ');
 }

@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { spacing } from '@/shared/theme/tokens';
 
-const COMPACT_COLUMN_WIDTH = 125;
+const COMPACT_COLUMN_WIDTH = 130;
 const MAX_COLUMN_COUNT = 6;
 
 export interface TileLayout {

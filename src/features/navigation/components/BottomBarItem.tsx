@@ -23,6 +23,7 @@ export function BottomBarItem({
 }: BottomBarItemProps): ReactNode {
   const styles = useStyles(themedStyles);
   const { isLandscape, isTablet } = useLayout();
+  const isInline = isLandscape && !isTablet;
   const color = isSelected === false ? 'textSecondary' : 'textPrimary';
 
   return (
@@ -32,9 +33,15 @@ export function BottomBarItem({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       {...pressableProps}
-      style={[styles.item, isLandscape && !isTablet && styles.inlineItem]}
+      style={[styles.item, isInline && styles.inlineItem]}
     >
-      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+      <View
+        style={[
+          styles.indicator,
+          isInline && styles.inlineIndicator,
+          isSelected && styles.selectedIndicator,
+        ]}
+      >
         <Icon icon={icon} color={color} />
       </View>
       <AppText
@@ -67,5 +74,6 @@ const themedStyles = createThemedStyles((colors) => ({
     borderRadius: 14,
     backgroundColor: colors.background,
   },
+  inlineIndicator: { width: 36, height: 36, borderRadius: 18 },
   selectedIndicator: { backgroundColor: colors.surfaceMuted },
 }));
