@@ -53,7 +53,7 @@ export const editorStrings = {
     title: 'Title',
     titlePlaceholder: 'What is it?',
     notes: 'Notes',
-    notesPlaceholder: 'What would you like to remember about it?',
+    notesPlaceholder: 'What’s the story behind it?',
     images: 'Images',
     editImages: 'Edit images',
     saveNew: 'Save memory',

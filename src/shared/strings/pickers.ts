@@ -24,6 +24,7 @@ export const pickerStrings = {
     label: 'Date',
     title: 'When is it from?',
     choose: 'Choose a date',
+    hint: 'A month or a year is enough',
     today: 'Today',
     unknown: 'I don’t know',
     precisions: { day: 'Exact day', month: 'Month', year: 'Year' },

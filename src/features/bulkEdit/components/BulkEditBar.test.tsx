@@ -20,6 +20,11 @@ async function selectAllMemories(detailsList) {
   await screen.findByText(`${detailsList.length} selected`);
 }
 
+// Selection mode has a Done button too, behind the sheet.
+function pressPickerDone() {
+  fireEvent.press(screen.getAllByRole('button', { name: 'Done' }).at(-1));
+}
+
 async function readValues(getValue) {
   const memoryIds = await listMemoryIds(services, {});
   const memories = await Promise.all(memoryIds.map((id) => getMemory(services, id)));
@@ -34,7 +39,7 @@ describe('BulkEditBar', () => {
     await pressButton('People');
     await pressButton('Who is it from?');
     await pressControl('checkbox', 'Rose');
-    await pressButton('Done');
+    pressPickerDone();
 
     await screen.findByText('Rose added to 40 memories');
     expect(press).toHaveBeenCalledTimes(4);
@@ -46,7 +51,7 @@ describe('BulkEditBar', () => {
 
     await pressButton('Tags');
     await typeText('Find or add a tag', 'shoebox');
-    await pressButton('Done');
+    pressPickerDone();
 
     await screen.findByText('# shoebox added to 2 memories');
     expect(await readValues(({ tags }) => tags.map(({ name }) => name))).toEqual([
@@ -69,7 +74,7 @@ describe('BulkEditBar', () => {
     await selectAllMemories([{ occasion: 'Travel' }]);
 
     await pressButton('Occasion');
-    await pressButton('Done');
+    pressPickerDone();
 
     await screen.findByRole('button', { name: 'Occasion', disabled: false });
     expect(await readValues(({ occasion }) => occasion?.name)).toEqual(['Travel']);

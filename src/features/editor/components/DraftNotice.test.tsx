@@ -1,8 +1,13 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
+import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { createTestServices, listStoredFiles, restartServices } from '@test/createTestServices';
-import { createDraft } from '@test/editor/draftFixtures';
+import { createDraft, createSavedMemory } from '@test/editor/draftFixtures';
 import { pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+
+import { listDrafts } from '../services/draftStore';
+import { updateDraftDetails } from '../services/editDraft';
+import { startEditDraft } from '../services/startDraft';
 
 const CONTINUE_LABEL = /Continue your draft/;
 
@@ -40,6 +45,17 @@ describe('DraftNotice', () => {
     await pressButton('Show 1 more draft');
 
     expect(await screen.findByText(/Older/)).toBeOnTheScreen();
+  });
+
+  it('drops a kept edit when its memory is deleted', async () => {
+    const memoryId = await startEditDraft(services, await createSavedMemory(services));
+    await updateDraftDetails(services, memoryId, { title: 'Sweet peas' });
+    await renderApp(services);
+    await screen.findByText('Continue your changes');
+
+    await act(() => deleteMemories(services, [memoryId]));
+
+    await waitFor(() => expect(listDrafts(services)).toEqual([]));
   });
 
   it('discards a draft and its files after confirmation', async () => {

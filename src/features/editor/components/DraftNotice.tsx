@@ -5,12 +5,14 @@ import { TextButton } from '@/shared/components/TextButton';
 import { editorStrings } from '@/shared/strings/editor';
 import { spacing } from '@/shared/theme/tokens';
 
+import { useKeptDraftActions } from '../hooks/useKeptDraftActions';
 import { useKeptDrafts } from '../hooks/useKeptDrafts';
 import { DraftCard } from './DraftCard';
 
 /** Offers to continue the latest kept draft, and the others on request. Renders nothing without one. */
 export function DraftNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
-  const { drafts, continueDraft, requestDiscard } = useKeptDrafts();
+  const drafts = useKeptDrafts();
+  const { continueDraft, requestDiscard } = useKeptDraftActions();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleDrafts = isExpanded ? drafts : drafts.slice(0, 1);
   const hiddenCount = drafts.length - visibleDrafts.length;

@@ -3,7 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { showError } from '@/lib/services/alerts';
 
 import { DraftServicesContext } from '../DraftServicesContext';
-import { importPendingPhotos } from '../services/pickPhotos';
+import { useOnForeground } from '../hooks/useOnForeground';
+import { importPendingPhotos, recoverPicker } from '../services/pickPhotos';
 import { recoverDrafts } from '../services/recoverDrafts';
 import type { DraftServices } from '../types';
 
@@ -16,8 +17,12 @@ export function DraftsProvider({ services, children }: DraftsProviderProps): Rea
   useEffect(() => {
     // Recovery only frees space, and the next launch repeats it.
     recoverDrafts(services).catch((error: unknown) => console.warn('Draft recovery failed', error));
-    importPendingPhotos(services).catch((error: unknown) => showError(services.alerts, error));
+    recoverPicker(services).catch((error: unknown) => showError(services.alerts, error));
   }, [services]);
+
+  useOnForeground(() => {
+    importPendingPhotos(services).catch((error: unknown) => showError(services.alerts, error));
+  });
 
   return <DraftServicesContext value={services}>{children}</DraftServicesContext>;
 }

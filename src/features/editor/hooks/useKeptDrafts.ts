@@ -1,55 +1,32 @@
-import { useMutation } from '@tanstack/react-query';
-import { isEqual, orderBy } from 'es-toolkit';
-import { useRouter } from 'expo-router';
+import { orderBy } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { EMPTY_DETAILS } from '@/features/memories/schema';
-import { confirmAction } from '@/lib/services/alerts';
-import { editorStrings } from '@/shared/strings/editor';
-
 import { useDraftServices } from '../DraftServicesContext';
-import { discardDraft } from '../services/discardDraft';
-import { resumeDraft } from '../services/startDraft';
-import type { Draft, DraftServices } from '../types';
+import { reconcileKeptDrafts } from '../services/recoverDrafts';
+import type { Draft } from '../types';
 import { hasChanges } from '../utils/draftContent';
-import { useExclusiveMutate } from './useExclusiveMutate';
 
-interface KeptDrafts {
-  /** The most recently changed first. */
-  drafts: Draft[];
-  continueDraft: (draftId: string) => void;
-  requestDiscard: (draft: Draft) => void;
-}
-
-async function confirmDiscard(services: DraftServices, draft: Draft): Promise<void> {
-  const strings = editorStrings.notice;
-  const isConfirmed = await confirmAction(services.alerts, {
-    title: strings.discardTitle,
-    message: draft.before ? strings.discardEditMessage : strings.discardNewMessage,
-    confirmLabel: editorStrings.leave.discard,
-    isDestructive: true,
-  });
-  if (isConfirmed) await discardDraft(services, draft.id);
-}
-
-export function useKeptDrafts(): KeptDrafts {
+/** Lists the drafts with changes, latest first. The edit of a memory goes when that is deleted. */
+export function useKeptDrafts(): Draft[] {
   const services = useDraftServices();
-  const router = useRouter();
+  const isFocused = useIsFocused();
   const draftsById = useStore(services.drafts, (state) => state.draftsById);
-  const resume = useMutation({ mutationFn: (draftId: string) => resumeDraft(services, draftId) });
-  const discard = useMutation({ mutationFn: (draft: Draft) => confirmDiscard(services, draft) });
 
-  // Rebuilds the flow's back stack up to the step that the draft had reached.
-  function openDraft({ id, before, content }: Draft): void {
-    if (before) return router.navigate(`/draft/${id}/details`);
-    if (content.images.length === 0) return router.navigate(`/add?draftId=${id}`);
-    router.navigate(`/draft/${id}/images`);
-    if (!isEqual(content.details, EMPTY_DETAILS)) router.navigate(`/draft/${id}/details`);
-  }
+  useEffect(() => {
+    // A screen above this one may be showing a draft, which must not vanish under it.
+    if (!isFocused) return;
 
-  return {
-    drafts: orderBy(Object.values(draftsById).filter(hasChanges), ['updatedAt'], ['desc']),
-    continueDraft: useExclusiveMutate(resume, openDraft),
-    requestDiscard: discard.mutate,
-  };
+    function reconcileDrafts(): void {
+      // Continuing a draft reconciles it again, and shows the error.
+      reconcileKeptDrafts(services).catch((error: unknown) =>
+        console.warn('Draft reconciliation failed', error),
+      );
+    }
+    reconcileDrafts();
+    return services.archiveChanges.subscribe(reconcileDrafts);
+  }, [services, isFocused]);
+
+  return orderBy(Object.values(draftsById).filter(hasChanges), ['updatedAt'], ['desc']);
 }

@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import type { PhotoAccessResult } from '@/lib/services/photoLibrary';
 import { useServices } from '@/lib/services/ServicesContext';
 import { durationsMs } from '@/shared/theme/tokens';
+
+import { useOnForeground } from './useOnForeground';
 
 /** Asks for photo access, and checks again whenever the user returns from the system settings. */
 export function usePhotoAccess(): UseQueryResult<PhotoAccessResult> {
@@ -19,14 +19,7 @@ export function usePhotoAccess(): UseQueryResult<PhotoAccessResult> {
     },
     gcTime: 0,
   });
-  const { refetch } = query;
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useOnForeground(() => void query.refetch());
 
   return query;
 }

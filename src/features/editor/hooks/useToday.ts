@@ -1,7 +1,7 @@
-import { getLocalDate } from '@/features/memories/utils/memoryDate';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { getLocalDate } from '@/features/memories/utils/memoryDate';
 import { useServices } from '@/lib/services/ServicesContext';
 
 function subscribeToAppState(onChange: () => void): () => void {

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 
 import { createTestServices } from '@test/createTestServices';
 import { createDraft, createPhotoUris, createUnreadableUri } from '@test/editor/draftFixtures';
 import { pressControl } from '@test/editor/renderDetailsForm';
 import { createFakeLimitedLibrary } from '@test/fakePhotoLibrary';
 import { findAlert, pressButton, renderApp } from '@test/renderApp';
+import { setAppState } from '@test/setAppState';
 
 import { listDrafts } from '../services/draftStore';
 
@@ -75,7 +75,6 @@ describe('library import', () => {
 
 describe('with photo access denied', () => {
   beforeEach(async () => {
-    AppState.addEventListener.mockClear();
     services.photoLibrary.accessResult = { access: 'denied' };
     await openLibrary();
     await screen.findByText('Photo access is turned off');
@@ -98,7 +97,7 @@ describe('with photo access denied', () => {
   it('opens the picker when the user returns with access allowed', async () => {
     services.photoLibrary.accessResult = { access: 'all' };
 
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+    await setAppState('active');
 
     expect(await findImportedImages()).toHaveLength(2);
   });

@@ -1,4 +1,4 @@
-import { NO_EDITS, resetCrop } from '@/features/images/utils/imageEdits';
+import { NO_EDITS, resetCrop, rotateClockwise } from '@/features/images/utils/imageEdits';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
 import { createDraft, getDraftImages } from '@test/editor/draftFixtures';
@@ -52,6 +52,18 @@ describe('corner detection', () => {
     await finishDetection();
 
     expect(getDraftImages(services, draftId)[0].edits).toEqual(expectedEdits);
+  });
+
+  it('adds the corners to a rotation that the user made meanwhile', async () => {
+    const { services, draftId, imageId, finishDetection } = await importWithPendingDetection();
+    await updateDraftImage(services, draftId, imageId, { edits: rotateClockwise(NO_EDITS) });
+
+    await finishDetection();
+
+    expect(getDraftImages(services, draftId)[0].edits).toMatchObject({
+      rotation: 90,
+      corners: expect.any(Array),
+    });
   });
 
   it('is awaited by Save', async () => {

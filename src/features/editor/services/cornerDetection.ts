@@ -12,9 +12,11 @@ async function applyDetectedCorners(
   image: EditedImage,
 ): Promise<void> {
   const corners = await findPaperCorners(services, image);
-  const isInDraft = findImage(findDraft(services, draftId)?.content.images ?? [], image.id);
-  if (corners && isInDraft && services.drafts.pendingDetections.has(image.id)) {
-    await updateDraftImage(services, draftId, image.id, { edits: { ...image.edits, corners } });
+  const latestImage = findImage(findDraft(services, draftId)?.content.images ?? [], image.id);
+  if (corners && latestImage && services.drafts.pendingDetections.has(image.id)) {
+    await updateDraftImage(services, draftId, image.id, {
+      edits: { ...latestImage.edits, corners },
+    });
   }
 }
 

@@ -1,9 +1,11 @@
-import { sortBy } from 'es-toolkit';
+import { isEqual, sortBy } from 'es-toolkit';
 
+import type { ImageEdits } from '@/features/images/types';
+import { resetCrop } from '@/features/images/utils/imageEdits';
 import type { MemoryDetails, MemoryImage } from '@/features/memories/types';
 
 import type { DraftServices } from '../types';
-import { listNewImages } from '../utils/draftContent';
+import { findImage, listNewImages } from '../utils/draftContent';
 import { deleteUnsavedImages } from './discardDraft';
 import { enqueueDraftTask, getDraft, updateDraftContent } from './draftStore';
 
@@ -17,15 +19,22 @@ export function updateDraftDetails(
   }));
 }
 
-/** Setting `edits` cancels the image's corner detection, which would overwrite the user's crop. */
-export function updateDraftImage(
+function setsOrResetsCrop(before: ImageEdits, after: ImageEdits): boolean {
+  return after.crop !== null || after.corners !== null || isEqual(after, resetCrop(before));
+}
+
+/** Setting or resetting the crop cancels the image's corner detection, which would overwrite it. */
+export async function updateDraftImage(
   services: DraftServices,
   draftId: string,
   imageId: string,
   changes: Partial<Pick<MemoryImage, 'role' | 'edits'>>,
 ): Promise<void> {
-  if (changes.edits) services.drafts.pendingDetections.delete(imageId);
-  return updateDraftContent(services, draftId, ({ images }) => ({
+  const edits = findImage(getDraft(services, draftId).content.images, imageId)?.edits;
+  if (edits && changes.edits && setsOrResetsCrop(edits, changes.edits)) {
+    services.drafts.pendingDetections.delete(imageId);
+  }
+  await updateDraftContent(services, draftId, ({ images }) => ({
     images: images.map((image) => (image.id === imageId ? { ...image, ...changes } : image)),
   }));
 }

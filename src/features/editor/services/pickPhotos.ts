@@ -22,18 +22,23 @@ export async function pickPhotos(
   }
 }
 
-/** Runs at launch: adds a selection that outlived the app to the draft that it was made for. */
+/** Adds a selection that outlived the app to the draft that it was made for, or to a new one. */
 export async function importPendingPhotos(services: DraftServices): Promise<void> {
   const { pickerDraftId } = services.drafts.getState();
   const photos = await services.photoLibrary.takePendingPhotos();
-  if (photos.length > 0) {
-    const pickerDraft = pickerDraftId === null ? null : findDraft(services, pickerDraftId);
-    const draftId = pickerDraft?.id ?? (await startDraft(services));
-    const report = describeImportResult(await addPhotos(services, draftId, photos));
-    if (report) await showMessage(services.alerts, report.title, report.message);
-  }
-  if (pickerDraftId !== null) {
-    await services.drafts.saveState({ pickerDraftId: null });
-    await discardUnchangedDraft(services, pickerDraftId);
-  }
+  if (photos.length === 0) return;
+
+  const pickerDraft = pickerDraftId === null ? null : findDraft(services, pickerDraftId);
+  const draftId = pickerDraft?.id ?? (await startDraft(services));
+  const report = describeImportResult(await addPhotos(services, draftId, photos));
+  if (report) await showMessage(services.alerts, report.title, report.message);
+}
+
+/** Runs at launch, and completes a `pickPhotos` call that the end of the process interrupted. */
+export async function recoverPicker(services: DraftServices): Promise<void> {
+  const { pickerDraftId } = services.drafts.getState();
+  await importPendingPhotos(services);
+  if (pickerDraftId === null) return;
+  await services.drafts.saveState({ pickerDraftId: null });
+  await discardUnchangedDraft(services, pickerDraftId);
 }

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { getMemory } from '@/features/memories/services/getMemory';
 import type { Memory } from '@/features/memories/types';
 import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
@@ -34,8 +36,7 @@ export async function reconcileDraft(
   if (!draft || (!memory && !draft.before)) return draft;
 
   const reconciledDraft = memory ? rebaseDraft(draft, memory) : detachNewImages(services, draft);
-  await (reconciledDraft
-    ? putDraft(services, reconciledDraft, draftId)
-    : dropDraft(services, draftId));
+  if (reconciledDraft === null) await dropDraft(services, draftId);
+  else if (!isEqual(reconciledDraft, draft)) await putDraft(services, reconciledDraft, draftId);
   return reconciledDraft;
 }

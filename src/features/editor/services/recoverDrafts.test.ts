@@ -19,7 +19,7 @@ import { createPickedPhoto } from '@test/fakePhotoLibrary';
 import { waitForCornerDetection } from './cornerDetection';
 import { getDraft, listDrafts } from './draftStore';
 import { updateDraftDetails } from './editDraft';
-import { importPendingPhotos, pickPhotos } from './pickPhotos';
+import { pickPhotos, recoverPicker } from './pickPhotos';
 import { saveDraft } from './saveDraft';
 import { startDraft, startEditDraft } from './startDraft';
 
@@ -118,14 +118,14 @@ describe('after Android ended the app behind the photo picker', () => {
   it('adds the pending selection to the draft that it was made for', async () => {
     relaunched.photoLibrary.pendingUris = await createPhotoUris(2);
 
-    await importPendingPhotos(relaunched);
+    await recoverPicker(relaunched);
     await waitForCornerDetection(relaunched, draftId);
 
     expect(getDraftImages(relaunched, draftId)).toHaveLength(3);
   });
 
   it('drops that draft when nothing was selected', async () => {
-    await importPendingPhotos(relaunched);
+    await recoverPicker(relaunched);
 
     expect(listDrafts(relaunched)).toEqual([]);
   });

@@ -15,7 +15,8 @@ function removeUnreferencedFiles(services: DraftServices): Promise<void> {
   });
 }
 
-async function dropSavedDrafts(services: DraftServices): Promise<void> {
+/** Updates the kept drafts with the archive's changes, and drops those with nothing left to save. */
+export async function reconcileKeptDrafts(services: DraftServices): Promise<void> {
   for (const { id } of listDrafts(services).filter(hasChanges)) {
     await enqueueDraftTask(services, id, () => reconcileDraft(services, id));
     await discardUnchangedDraft(services, id);
@@ -27,5 +28,5 @@ async function dropSavedDrafts(services: DraftServices): Promise<void> {
  * the drafts that are already saved. Call it at launch, before any import starts.
  */
 export async function recoverDrafts(services: DraftServices): Promise<void> {
-  await Promise.all([removeUnreferencedFiles(services), dropSavedDrafts(services)]);
+  await Promise.all([removeUnreferencedFiles(services), reconcileKeptDrafts(services)]);
 }

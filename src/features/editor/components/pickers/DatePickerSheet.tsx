@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatMemoryDate } from '@/features/memories/utils/memoryDate';
 import { validateDetails } from '@/features/memories/utils/validateDetails';
+import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
 import { FieldError } from '@/shared/components/FieldError';
@@ -50,7 +52,13 @@ export function DatePickerSheet({
 
   const footer = (
     <>
-      {error !== undefined && <FieldError message={error} />}
+      {error === undefined ? (
+        <AppText variant="caption" color="textSecondary" align="center" style={styles.summary}>
+          {pickedDate === null ? strings.hint : formatMemoryDate(pickedDate, 'long')}
+        </AppText>
+      ) : (
+        <FieldError message={error} />
+      )}
       <View style={styles.buttons}>
         <Button
           variant="secondary"
@@ -93,6 +101,8 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
+  // Matches the height of FieldError, so that the grid does not move when one replaces the other.
+  summary: { paddingTop: 2 },
   buttons: { flexDirection: 'row', gap: spacing.xs },
   button: { flex: 1 },
 });

@@ -97,6 +97,7 @@ interface LabelOptionProps {
 }
 
 function LabelOption({ kind, label, isSelected, onPress }: LabelOptionProps): ReactNode {
+  const isPerson = kind === 'person';
   const countText =
     label.memoryCount > 0 ? commonStrings.formatMemoryCount(label.memoryCount) : undefined;
 
@@ -107,8 +108,9 @@ function LabelOption({ kind, label, isSelected, onPress }: LabelOptionProps): Re
       aria-checked={isSelected}
       title={label.name}
       titleVariant="itemTitle"
-      subtitle={countText}
-      leading={kind === 'person' && <Avatar name={label.name} />}
+      subtitle={isPerson ? countText : undefined}
+      value={isPerson ? undefined : countText}
+      leading={isPerson && <Avatar name={label.name} />}
       accessory={isSelected && <Icon icon={Check} />}
       onPress={onPress}
     />
