@@ -6,6 +6,8 @@ import { spacing } from '@/shared/theme/tokens';
 
 import type { Rect } from '../types';
 
+// Wider than the page margin, because Android takes a drag from the screen's edge as Back.
+const SIDE_MARGIN = 32;
 const INVERSE_ROTATIONS: Record<Rotation, Rotation> = { 0: 0, 90: 270, 180: 180, 270: 90 };
 const POINT_ROTATIONS: Record<Rotation, (point: Point) => Point> = {
   0: ({ x, y }) => ({ x, y }),
@@ -21,7 +23,7 @@ function rotateCorners(corners: Corners, rotation: Rotation): Corners {
 /** Centres an image on the stage, leaving room for handles on its border. */
 export function getImageRect(imageSize: Size, stageSize: Size): Rect {
   const { width, height } = fitSize(imageSize, {
-    width: stageSize.width - 2 * spacing.page,
+    width: stageSize.width - 2 * SIDE_MARGIN,
     height: stageSize.height - 2 * spacing.md,
   });
   return {

@@ -21,7 +21,7 @@ export interface RenderSizes {
   outputSize: Size;
 }
 
-export interface RenderGeometry {
+interface RenderGeometry {
   /** The codec's part. */
   transform: Pick<ImageTransform, 'cropRect' | 'rotation' | 'outputSize'>;
   /** Skia's part: maps the codec's output to the final image, both taken as unit squares. */
