@@ -17,7 +17,7 @@ it('adds, finds and deletes a memory in airplane mode, and reports being offline
   await pressButton('Photo library');
   await pressButton('Next');
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Boarding pass');
-  await pressButton('Save');
+  await pressButton('Save memory');
   await screen.findByRole('heading', { name: 'Boarding pass' });
 
   act(() => router.dismissTo('/search'));

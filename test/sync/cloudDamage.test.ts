@@ -1,4 +1,5 @@
 import { getOriginalPath } from '@/features/images/utils/imagePaths';
+import { applyRecords } from '@/features/memories/records/applyRecords';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
@@ -134,6 +135,28 @@ describe('a damaged image in the cloud', () => {
 
     expect(await runCycles(tablet)).toBe(MISSING_PHOTO);
     await expectMemoryIntact(tablet, otherMemory);
+  });
+
+  it('is replaced when a device that has it turns sync off and on', async () => {
+    cloud.filesByPath.delete(imagePath);
+    await phone.settings.saveState({ syncEnabled: false });
+    await runCycles(phone);
+    await phone.settings.saveState({ syncEnabled: true });
+
+    await runCycles(phone, tablet);
+
+    await expectMemoryIntact(tablet, card);
+  });
+
+  it('is replaced when a backup fills its placeholder', async () => {
+    const bytes = cloud.filesByPath.get(imagePath);
+    cloud.filesByPath.delete(imagePath);
+    await runCycles(tablet);
+    await tablet.files.writeBytes(getOriginalPath(card.images[0]), bytes);
+    await applyRecords(tablet, [], { source: 'backup', presentImageIds: [card.images[0].id] });
+
+    expect(await runCycles(tablet)).toBe('Up to date');
+    expect(listCloudPaths(cloud, 'images')).toEqual([imagePath]);
   });
 
   it.each([

@@ -32,7 +32,7 @@ export const syncStrings = {
     syncing: { summary: 'Syncing', advice: 'You can carry on using the app in the meantime.' },
     upToDate: {
       summary: 'Up to date',
-      advice: 'This device and your cloud hold the same memories.',
+      advice: 'This device and your cloud match.',
     },
   },
   formatUnavailable: (summary: string): string => `Unavailable – ${summary}`,
@@ -114,7 +114,7 @@ export const syncStrings = {
     downloadFailed: (title: string) => ({
       summary: `a photo of “${title}” hasn’t arrived`,
       advice:
-        'Everything else keeps syncing. Tap Sync now on a device that has the photo, then here.',
+        'Everything else keeps syncing. To send it again, turn Cloud sync off and on again on a device that has the photo.',
     }),
     systemError: (description: string) => ({ summary: description, advice: UNEXPECTED.advice }),
   },
@@ -128,7 +128,7 @@ export const syncStrings = {
 
   account: {
     useOwnCloud: 'Use your own cloud instead',
-    providerNames: 'Nextcloud, Synology, Koofr or any WebDAV account',
+    providerNames: 'Nextcloud, Synology or other WebDAV',
     formatConnectedAs: (userName: string): string => `Connected as ${userName}`,
     change: 'Change',
     footnote:

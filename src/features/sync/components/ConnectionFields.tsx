@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
@@ -12,6 +12,7 @@ import { spacing } from '@/shared/theme/tokens';
 import type { ConnectionForm } from '../hooks/useConnectionForm';
 import type { ConnectionValues } from '../utils/connectionForm';
 
+const FIELDS = ['address', 'userName', 'password'] as const;
 const strings = syncStrings.form;
 
 function getFieldProps(form: ConnectionForm, field: keyof ConnectionValues): TextFieldProps {
@@ -27,14 +28,23 @@ function getFieldProps(form: ConnectionForm, field: keyof ConnectionValues): Tex
 }
 
 export function ConnectionFields({ form }: { form: ConnectionForm }): ReactNode {
+  const addressInput = useRef<TextInput>(null);
   const userNameInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const invalidField = FIELDS.find((field) => form.errors[field]);
+
+  // Focus scrolls the field and its error into view.
+  useEffect(() => {
+    const inputs = { address: addressInput, userName: userNameInput, password: passwordInput };
+    if (invalidField) inputs[invalidField].current?.focus();
+  }, [invalidField]);
 
   return (
     <View style={styles.fields}>
       <TextField
         {...getFieldProps(form, 'address')}
+        ref={addressInput}
         placeholder={strings.addressPlaceholder}
         inputMode="url"
         enterKeyHint="next"

@@ -45,6 +45,11 @@ export function SyncSettingsRows(): ReactNode {
             <AppText variant="caption" color="textSecondary">
               {describeStatus(status).summary}
             </AppText>
+            {status.state === 'upToDate' && (
+              <AppText aria-hidden variant="caption" color="textSecondary">
+                ·
+              </AppText>
+            )}
             {canSyncNow(status) && (
               <TextButton
                 size="small"
@@ -84,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    columnGap: 6,
     marginVertical: -ACTION_OVERHANG,
     paddingVertical: ACTION_OVERHANG,
   },

@@ -26,7 +26,7 @@ export function SyncStatusCard(): ReactNode {
   return (
     <Card size="large" style={styles.card}>
       <FannedCards icon={ICONS[status.state]} />
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant="title" align="center" style={styles.summary}>
         {summary}
       </AppText>
       <AppText color="textSecondary" align="center">
@@ -40,5 +40,6 @@ export function SyncStatusCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, marginVertical: spacing.xs },
+  summary: { marginTop: spacing.xs },
   button: { marginTop: spacing.sm },
 });

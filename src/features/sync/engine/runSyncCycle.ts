@@ -45,10 +45,14 @@ export async function runSyncCycle(context: CycleContext, work: CycleWork): Prom
 
   const account = await readCloudAccount(services);
   if (account) await requeueIfAccountChanged(services, account);
-  const { succeededAt } = await readSyncMetadata(services.database);
+  const { succeededAt, repairedAt } = await readSyncMetadata(services.database);
   context.updateState({ account, succeededAt: account && succeededAt });
 
-  if (!services.settings.getState().syncEnabled) return skipCycle({ state: 'off' });
+  if (!services.settings.getState().syncEnabled) {
+    // Turning sync on again then starts the weekly repair at once.
+    if (repairedAt !== 0) await updateSyncMetadata(services.database, { repairedAt: 0 });
+    return skipCycle({ state: 'off' });
+  }
   if (!(await services.network.isOnline())) {
     return skipCycle({ state: 'unavailable', reason: 'offline' });
   }

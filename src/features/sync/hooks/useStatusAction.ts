@@ -34,6 +34,8 @@ export function useStatusAction(status: SyncStatus): LabeledAction {
         label: syncStrings.account.reconnect,
         onPress: () => router.push('/settings/webdav'),
       };
+    case 'offline':
+      return { label: commonStrings.retry, onPress: () => void engine.syncNow() };
     default:
       return { label: syncStrings.syncNow, onPress: () => void engine.syncNow() };
   }

@@ -19,8 +19,8 @@ import type { WebDavAccount } from '../types';
 
 const strings = syncStrings.form;
 
-/** Keeps the focused field above the Connect button, which follows the keyboard. */
-const FOOTER_CLEARANCE = sizes.button + spacing.xxl + spacing.xs;
+/** Keeps the focused field and its error above the Connect button, which follows the keyboard. */
+const FOOTER_CLEARANCE = sizes.button + 2 * spacing.xxl;
 
 interface ConnectionScreenProps {
   /** The account whose address and user name are filled in. */
