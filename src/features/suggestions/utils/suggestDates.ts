@@ -16,10 +16,13 @@ const UNRELATED_LINE_PATTERN =
 /** chrono-node skips a bare year. It counts alone on a line or after a word that dates it. */
 const BARE_YEAR_PATTERN =
   /^(\d{4})[.!]?$|\b(?:christmas|xmas|new year|easter|hanukkah|diwali|eid|thanksgiving|halloween|birthday|day|spring|summer|autumn|fall|winter|class of|tour)[ ,-]+(\d{4})\b/i;
+/** "1th" has lost a digit, so only the month and year are known. */
+const MISREAD_ORDINAL_PATTERN = /\b[23]?[123]th\b/gi;
 
 /** Corrects digits that were read as letters, and rewrites forms that chrono-node does not parse. */
 function normalizeDateText(line: string, currentYear: number): string {
   return line
+    .replace(MISREAD_ORDINAL_PATTERN, '')
     .replace(/\b(?:[1Il]9|2[0O])[\dOIl]{2}\b/g, (year) =>
       year.replace(/O/g, '0').replace(/[Il]/g, '1'),
     )

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { dropWhile, upperFirst } from 'es-toolkit';
 
 import type { ImageText } from '../types';
 import { createTermSet, listTerms, splitLines } from './textLines';
@@ -12,6 +12,15 @@ const MINOR_TERMS = createTermSet('a an and at for from in of on the to with');
 /** A headline does not end with one of these or a minor term. */
 const LEADING_TERMS = createTermSet(`
   happy merry your my our very best warmest deepest special wonderful lovely new good thank get
+`);
+/** A headline needs one of these. Without a dictionary, other text may be misread artwork. */
+const GREETING_TERMS = createTermSet(`
+  happy merry best good well special wonderful lovely love loving thank thanks sorry hello welcome
+  hooray cheers congratulations congrats celebrate wishes wishing greetings joy peace luck farewell
+  you youre your my our birthday anniversary wedding married engagement baby christening christmas
+  easter hanukkah diwali eid holidays valentines graduation retirement sympathy party invitation
+  day today year years home friend mum mom mummy mommy dad daddy grandma grandpa
+  feliz felicidades gracias joyeux joyeuses merci frohe danke buon auguri
 `);
 /** A line that is only one of these completes the line before it. */
 const TRAILING_LINE_PATTERN = /^(day|anniversary|birthday|wishes|greetings|soon)\W*$/i;
@@ -53,8 +62,9 @@ function isUpperCase(text: string): boolean {
 function continuesHeadline(headline: string, line: string): boolean {
   if (isIncomplete(headline)) return true;
   if (/[.!?]$/.test(headline) || DEDICATION_PATTERN.test(line)) return false;
-  const isStacked = !headline.includes(' ') && isUpperCase(headline) === isUpperCase(line);
-  return isStacked || /^\p{Ll}/u.test(line) || TRAILING_LINE_PATTERN.test(line);
+  if (TRAILING_LINE_PATTERN.test(line)) return true;
+  const hasSameCase = isUpperCase(headline) === isUpperCase(line);
+  return hasSameCase && (!headline.includes(' ') || /^\p{Ll}/u.test(line));
 }
 
 function normalizeCase(line: string): string {
@@ -63,22 +73,23 @@ function normalizeCase(line: string): string {
   return words.map((word) => (MINOR_TERMS.has(word) ? word : upperFirst(word))).join(' ');
 }
 
-/** The first phrase on the front, joined across line breaks, or null. */
+/** The greeting that starts the front, joined across line breaks, or null. */
 export function suggestTitle(imageTexts: ImageText[]): string | null {
   const lines = splitLines(imageTexts.find(({ role }) => role === 'front')?.text ?? '')
     .map((line) => line.replace(/^[^\p{L}\p{N}¡¿]+|[^\p{L}\p{M}\p{N}.!?&)]+$/gu, ''))
     .filter((line) => line.length > 1);
-  const [firstLine, ...otherLines] = lines.filter(isLegible);
+  const [firstLine, ...otherLines] = dropWhile(lines, (line) => !isLegible(line));
   if (!firstLine || lines.length > MAX_FRONT_LINE_COUNT || DEDICATION_PATTERN.test(firstLine))
     return null;
 
   const headlineLines = [firstLine];
   for (const line of otherLines) {
-    if (!continuesHeadline(headlineLines.join(' '), line)) break;
+    if (!isLegible(line) || !continuesHeadline(headlineLines.join(' '), line)) break;
     headlineLines.push(line);
   }
   const title = upperFirst(headlineLines.map(normalizeCase).join(' '));
   const hasUsableLength =
     title.length >= MIN_HEADLINE_LENGTH && title.length <= MAX_HEADLINE_LENGTH;
-  return hasUsableLength && /\p{L}/u.test(title) && !isIncomplete(title) ? title : null;
+  const isGreeting = listTerms(title).some((term) => GREETING_TERMS.has(term));
+  return hasUsableLength && isGreeting && !isIncomplete(title) ? title : null;
 }
