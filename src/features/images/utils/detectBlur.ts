@@ -9,12 +9,16 @@ export const BLUR_IMAGE_SIZE = 640;
 
 /** In 8-bit levels per pixel. Gentler slopes are shading, paper grain or noise. */
 const MIN_BLUR_EDGE_SLOPE = 3;
-const DIRECTION_COUNT = 4;
-const SAMPLE_COUNT = 60;
+const DIRECTION_COUNT = 8;
+const MIN_SAMPLE_COUNT = 30;
+const MAX_SAMPLE_COUNT = 100;
 /** A blank page with a fold or a shadow has edges in fewer directions than this. */
-const MIN_DIRECTION_COUNT = 3;
-/** In pixels. A perfectly sharp edge measures 2. */
-const MAX_SHARP_EDGE_WIDTH = 3.3;
+const MIN_DIRECTION_COUNT = 5;
+// Widths are in pixels.
+const IDEAL_EDGE_WIDTH = 2;
+const MAX_SHARP_EDGE_WIDTH = 3.5;
+/** Motion smears thin strokes into bands, whose edges are only a little wider than the rest. */
+const MAX_WIDTH_ANISOTROPY = 1.55;
 
 function groupEdgesByDirection(gradient: Gradient): number[][] {
   'worklet';
@@ -31,7 +35,7 @@ function measureSteepestEdges(indices: number[], luma: Channel, gradient: Gradie
   'worklet';
   const { squaredMagnitudes } = gradient;
   const sortedMagnitudes = new Uint32Array(indices.map((index) => squaredMagnitudes[index])).sort();
-  const threshold = sortedMagnitudes[indices.length - SAMPLE_COUNT];
+  const threshold = sortedMagnitudes[Math.max(0, indices.length - MAX_SAMPLE_COUNT)];
   const widths = indices
     .filter((index) => squaredMagnitudes[index] >= threshold)
     .map((index) => measureEdgeWidth(luma, gradient, index))
@@ -48,7 +52,9 @@ export function detectBlur(image: RgbaImage): boolean {
   const luma = convertToGrayscale(image);
   const gradient = computeSobelGradient([luma]);
   const widths = groupEdgesByDirection(gradient)
-    .filter((indices) => indices.length >= SAMPLE_COUNT)
+    .filter((indices) => indices.length >= MIN_SAMPLE_COUNT)
     .map((indices) => measureSteepestEdges(indices, luma, gradient));
-  return widths.length >= MIN_DIRECTION_COUNT && Math.max(...widths) > MAX_SHARP_EDGE_WIDTH;
+  const narrowestWidth = Math.max(IDEAL_EDGE_WIDTH, Math.min(...widths));
+  const maxSharpWidth = Math.min(MAX_SHARP_EDGE_WIDTH, MAX_WIDTH_ANISOTROPY * narrowestWidth);
+  return widths.length >= MIN_DIRECTION_COUNT && Math.max(...widths) > maxSharpWidth;
 }

@@ -1,6 +1,6 @@
 import type { Corners, Point, RgbaImage } from '../types';
+import { findCornersWithinBorders } from './detection/borderClipping';
 import { convertToOpponentColors } from './detection/colorChannels';
-import { refineCorners } from './detection/cornerRefinement';
 import { createEdgeMap } from './detection/edgeMap';
 import { findHoughLines } from './detection/houghTransform';
 import { getWeightedCentroid, orientAwayFrom } from './detection/lineGeometry';
@@ -8,6 +8,7 @@ import { createBorderLines, measureLineSupport } from './detection/lineSupport';
 import { selectOutline } from './detection/outlineSelection';
 import { isPaperOutline } from './detection/outlineValidation';
 import { findQuadrilaterals } from './detection/quadrilateralSearch';
+import { refitSide } from './detection/sideRefinement';
 
 /** The long edge, in pixels, of the image that `detectPaperCorners` expects. */
 export const DETECTION_IMAGE_SIZE = 256;
@@ -42,7 +43,8 @@ export function detectPaperCorners(image: RgbaImage): Corners | null {
   const borders = createBorderLines(image);
   const candidates = findQuadrilaterals(lines.concat(borders), image);
   const outline = selectOutline(candidates);
-  if (!outline || !isPaperOutline(outline, channels[0])) return null;
-  const corners = refineCorners(outline.sides, borders);
+  if (!outline || !isPaperOutline(outline, channels)) return null;
+  const fittedLines = outline.sides.map((side) => refitSide(side, edgeMap.points, channels[0]));
+  const corners = findCornersWithinBorders(fittedLines, borders);
   return corners && normalizeCorners(corners, image);
 }

@@ -1,11 +1,12 @@
 import type { Channel } from './colorChannels';
 
 const BIN_COUNT = 16;
-const LUMA_BIN_SIZE = 24;
-const CHROMA_BIN_SIZE = 10;
+const LUMA_BIN_SIZE = 16;
+const CHROMA_BIN_SIZE = 8;
 /** Distances from the image border, as fractions of the width or height. */
-const SURFACE_MAX_INSET = 0.04;
-const PAPER_MIN_INSET = 0.3;
+const SURFACE_MAX_INSET = 0.025;
+const PAPER_MIN_INSET = 0.33;
+const SHADOW_LUMA_FRACTION = 0.35;
 const SAMPLE_STEP = 2;
 
 export type ColorModel = { channels: Channel[]; paperProbabilities: Float32Array };
@@ -44,10 +45,12 @@ export function createColorModel(channels: Channel[]): ColorModel {
       }
     }
   }
-  // The pseudocount makes a colour that neither region contains count as paper.
-  const paperProbabilities = paper.map(
-    (count, bin) => (count + 1) / (count + 1 + (surface[bin] * paperCount) / surfaceCount),
-  );
+  const paperProbabilities = paper.map((count, bin) => {
+    // A colour that neither region contains counts as paper, unless it is dark like a shadow.
+    // Bins are ordered by luma.
+    const prior = Math.min(1, bin / paper.length / SHADOW_LUMA_FRACTION);
+    return (count + prior) / (count + 1 + (surface[bin] * paperCount) / surfaceCount);
+  });
   return { channels, paperProbabilities };
 }
 

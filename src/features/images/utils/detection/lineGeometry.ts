@@ -16,6 +16,12 @@ export function projectOntoLine(line: Line, point: Point): number {
   return point.y * line.normalX - point.x * line.normalY;
 }
 
+/** 1 when the normals agree, -1 when they are opposite. */
+export function getNormalCosine(first: Line, second: Line): number {
+  'worklet';
+  return first.normalX * second.normalX + first.normalY * second.normalY;
+}
+
 /** 1 for parallel lines, 0 for perpendicular lines. */
 export function getAbsoluteCosine(first: Omit<Line, 'offset'>, second: Line): number {
   'worklet';
@@ -77,4 +83,19 @@ export function orientAwayFrom(line: Line, point: Point): Line {
   'worklet';
   if (getSignedDistance(line, point) <= 0) return line;
   return { normalX: -line.normalX, normalY: -line.normalY, offset: -line.offset };
+}
+
+export function findPointsNearLine<Item extends Point>(
+  { normalX, normalY, offset }: Line,
+  points: Item[],
+  maxDistance: number,
+): Item[] {
+  'worklet';
+  const nearPoints: Item[] = [];
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const distance = point.x * normalX + point.y * normalY - offset;
+    if (distance >= -maxDistance && distance <= maxDistance) nearPoints.push(point);
+  }
+  return nearPoints;
 }

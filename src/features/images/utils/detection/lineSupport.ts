@@ -12,7 +12,6 @@ const DISTANCE_FALLOFF = 0.15;
 export type SupportedLine = Line & {
   /** True for a border of the image, which replaces a side that is out of view. */
   isImageBorder: boolean;
-  edgePoints: EdgePoint[];
   countSums: Float32Array;
   strengthSums: Float32Array;
 };
@@ -25,7 +24,7 @@ function createUnsupportedLine(
   'worklet';
   const countSums = new Float32Array(2 * maxPosition + 1);
   const strengthSums = new Float32Array(2 * maxPosition + 1);
-  return { normalX, normalY, offset, isImageBorder, edgePoints: [], countSums, strengthSums };
+  return { normalX, normalY, offset, isImageBorder, countSums, strengthSums };
 }
 
 function findNearestEdgePoint(edgeMap: EdgeMap, line: Line, position: number): EdgePoint | null {
@@ -52,16 +51,17 @@ export function measureLineSupport(edgeMap: EdgeMap, line: Line): SupportedLine 
   'worklet';
   const maxPosition = Math.ceil(Math.hypot(edgeMap.width, edgeMap.height));
   const supportedLine = createUnsupportedLine(line, maxPosition, false);
-  const { edgePoints, countSums, strengthSums } = supportedLine;
+  const { countSums, strengthSums } = supportedLine;
+  let edgeCount = 0;
   let strengthSum = 0;
   for (let index = 0; index <= 2 * maxPosition; index++) {
     const point = findNearestEdgePoint(edgeMap, line, index - maxPosition);
     if (point) {
       const distance = Math.abs(getSignedDistance(line, point));
       strengthSum += point.strength * (1 - DISTANCE_FALLOFF * distance);
-      edgePoints.push(point);
+      edgeCount++;
     }
-    countSums[index] = edgePoints.length;
+    countSums[index] = edgeCount;
     strengthSums[index] = strengthSum;
   }
   return supportedLine;

@@ -1,37 +1,24 @@
-import { getSignedDistance } from './lineGeometry';
+import { getNormalCosine, getSignedDistance } from './lineGeometry';
 import type { Quadrilateral } from './quadrilateralSearch';
 import type { Side } from './sideScore';
+import { countTJunctions, hasOvershoot } from './tJunctions';
 
+/** In pixels. */
 const ENCLOSURE_TOLERANCE = 3;
 const MIN_ENCLOSING_AREA_RATIO = 1.04;
 const MIN_ENCLOSING_SCORE_RATIO = 0.5;
 const MIN_RESOLVING_SCORE_RATIO = 0.9;
-const MIN_ENCLOSING_STRENGTH = 0.15;
-const MIN_ENCLOSING_COVERAGE = 0.8;
-/** Overshoot, relative to the side's own strength, at which its edge counts as continuing. */
-const MIN_JUNCTION_OVERSHOOT = 0.25;
 
-function continuesBeforeStart(side: Side): boolean {
-  'worklet';
-  return side.startOvershoot > MIN_JUNCTION_OVERSHOOT * side.strength;
-}
+/** A narrower surround is the paper's shadow. */
+const MIN_SHEET_AREA_RATIO = 1.1;
+const MIN_SHEET_STRENGTH = 0.15;
+const MIN_SHEET_COVERAGE = 0.8;
+const MAX_COVERAGE_LOSS = 0.08;
+const MIN_PARALLEL_COSINE = 0.998;
 
-function continuesAfterEnd(side: Side): boolean {
-  'worklet';
-  return side.endOvershoot > MIN_JUNCTION_OVERSHOOT * side.strength;
-}
-
-function hasTJunction(side: Side): boolean {
-  'worklet';
-  return continuesBeforeStart(side) || continuesAfterEnd(side);
-}
-
-/** True when the edges at both ends of a side run past it, as they do at a fold or printed rule. */
 function hasInteriorSide({ sides }: Quadrilateral): boolean {
   'worklet';
-  return sides.some(
-    (side, index) => continuesAfterEnd(side) && continuesBeforeStart(sides[(index + 2) % 4]),
-  );
+  return sides.some((_, index) => countTJunctions(sides, index) === 2);
 }
 
 function isEnclosing(outer: Quadrilateral, inner: Quadrilateral): boolean {
@@ -46,13 +33,19 @@ function isEnclosing(outer: Quadrilateral, inner: Quadrilateral): boolean {
   );
 }
 
-/** Wood grain is too faint for this, and planks and tiles run on past the corners. */
-function isDistinctEdge(side: Side): boolean {
+/**
+ * Whether `side` can belong to a sheet on which `inner` is printed: it either extends one of
+ * `inner`'s edges, or is a parallel edge that, unlike wood grain or a plank, ends at its corners.
+ */
+function isSheetSide(side: Side, inner: Quadrilateral): boolean {
   'worklet';
+  const sharedSide = inner.sides.find(({ line }) => line === side.line);
+  if (sharedSide) return side.coverage >= sharedSide.coverage - MAX_COVERAGE_LOSS;
   return (
-    side.coverage >= MIN_ENCLOSING_COVERAGE &&
-    side.strength >= MIN_ENCLOSING_STRENGTH &&
-    !hasTJunction(side)
+    side.coverage >= MIN_SHEET_COVERAGE &&
+    side.strength >= MIN_SHEET_STRENGTH &&
+    !hasOvershoot(side) &&
+    inner.sides.some(({ line }) => getNormalCosine(line, side.line) >= MIN_PARALLEL_COSINE)
   );
 }
 
@@ -60,12 +53,12 @@ function isBetterOutline(outer: Quadrilateral, inner: Quadrilateral): boolean {
   'worklet';
   if (!isEnclosing(outer, inner) || hasInteriorSide(outer)) return false;
   if (hasInteriorSide(inner)) return true;
-  const resolvesTJunction = inner.sides.some(hasTJunction) && !outer.sides.some(hasTJunction);
+  const resolvesTJunction = inner.sides.some(hasOvershoot) && !outer.sides.some(hasOvershoot);
   if (resolvesTJunction && outer.score >= MIN_RESOLVING_SCORE_RATIO * inner.score) return true;
-  const addedSides = outer.sides.filter((side) =>
-    inner.sides.every(({ line }) => line !== side.line),
+  return (
+    outer.area >= MIN_SHEET_AREA_RATIO * inner.area &&
+    outer.sides.every((side) => isSheetSide(side, inner))
   );
-  return addedSides.every(isDistinctEdge);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Point } from '../../types';
 import type { GridSize } from './colorChannels';
-import { getSignedArea, intersectLines, type Line } from './lineGeometry';
+import { getNormalCosine, getSignedArea, intersectLines, type Line } from './lineGeometry';
 import type { SupportedLine } from './lineSupport';
 import { scoreSide, type Side } from './sideScore';
 
@@ -49,8 +49,7 @@ function findSide(previous: LineNode, node: LineNode, next: LineNode): Side | nu
   'worklet';
   const start = previous.corners[node.index];
   const end = node.corners[next.index];
-  const cosine =
-    previous.line.normalX * next.line.normalX + previous.line.normalY * next.line.normalY;
+  const cosine = getNormalCosine(previous.line, next.line);
   return start && end && cosine <= MAX_OPPOSITE_NORMAL_COSINE
     ? scoreSide(node.line, start, end)
     : null;
