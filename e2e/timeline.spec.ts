@@ -35,7 +35,7 @@ test('keeps the open memory in view when a tablet rotates', async ({ page }) => 
   await openApp(page, '/timeline?archive=samples');
   await getButton(page, 'Jump to year').click();
   await getButton(page, '1987, 1 memory').click();
-  const tile = getTilesOfYear(page, 1987);
+  const tile = getButton(page, /^Granny Edith’s robin, Holiday/);
 
   await tile.click();
   await expect(page.getByRole('region')).toContainText('Granny Edith’s robin');

@@ -23,7 +23,7 @@ function splitWords(text: string): string[] {
 }
 
 /** Most frequent first: common words, the words of the samples, then 8,000 invented ones. */
-export function createVocabulary(): string[] {
+function createVocabulary(): string[] {
   const sampleTexts = SAMPLES.flatMap(({ title, notes, images }) => [
     title,
     notes,

@@ -11,7 +11,7 @@ import type { Services } from '@/lib/services/types';
 
 import type { SampleImage, SampleMemory } from './types';
 
-export type StoreImage = (image: SampleImage) => Promise<EditedImage>;
+type StoreImage = (image: SampleImage) => Promise<EditedImage>;
 
 type LabelIdsByName = Record<LabelKind, Record<string, string>>;
 

@@ -4,7 +4,7 @@ import type { memoryDetailsSchema, memoryImageSchema, memoryQuerySchema } from '
 
 export type LabelKind = 'person' | 'tag' | 'occasion';
 export type PersonDirection = 'sender' | 'recipient';
-export type OcrStatus = 'pending' | 'done' | 'failed' | 'none';
+type OcrStatus = 'pending' | 'done' | 'failed' | 'none';
 export type SyncState = 'local' | 'queued' | 'synced' | 'conflict';
 
 /** A person, a tag or an occasion. */

@@ -10,6 +10,6 @@ export const peopleStrings = {
   formatNoMemoriesMessage: (name: string): string =>
     `Keepsakes from or to ${name} will appear here.`,
   goBack: 'Go back',
-  missingTitle: 'This person isn’t here any more',
-  missingMessage: 'They’ve been deleted. Their memories are still in your archive.',
+  missingTitle: 'This name was deleted',
+  missingMessage: 'The memories it was on are still in your archive.',
 };

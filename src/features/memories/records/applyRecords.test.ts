@@ -67,6 +67,14 @@ describe('arriving records', () => {
     expect((await getMemory(tablet, id)).cover.hasOriginal).toBe(true);
   });
 
+  it('queues a memory whose placeholder a backup fills', async () => {
+    const { id, images } = await addSharedMemory();
+
+    await applyRecords(tablet, [], { source: 'backup', presentImageIds: [images[0].id] });
+
+    expect(await listQueuedRecords(tablet)).toMatchObject([{ id }]);
+  });
+
   it('does not recognise an image again once its text has arrived', async () => {
     const { id, images } = await addSharedMemory();
 

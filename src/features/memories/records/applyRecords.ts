@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
 import { MAX_IMAGE_COUNT } from '../schema';
+import { JSON_LIST } from '../tables/sql';
 import { mergeRecords } from './mergeRecords';
 import { setOriginalsPresent } from './originals';
 import { readRecords } from './readRecords';
@@ -57,6 +58,18 @@ function createChange(
   };
 }
 
+/** An original that only a backup could supply is probably missing from the cloud too. */
+async function queueMemoriesWithPlaceholders(
+  transaction: SqlExecutor,
+  imageIds: string[],
+): Promise<void> {
+  await transaction.query(
+    `UPDATE records SET syncState = 'queued'
+     WHERE id IN (SELECT memoryId FROM images WHERE id IN ${JSON_LIST} AND hasOriginal = 0)`,
+    [JSON.stringify(imageIds)],
+  );
+}
+
 /**
  * Merges validated records into the archive in one transaction, and keeps their timestamps.
  * `records` may hold several versions of one record.
@@ -77,6 +90,8 @@ export async function applyRecords(
       (record) => createChange(record, storedById.get(record.id), source === 'cloud') ?? [],
     );
     await writer.writeChanges(changes);
+    if (source === 'backup')
+      await queueMemoriesWithPlaceholders(writer.transaction, presentImageIds);
     if (await setOriginalsPresent(writer.transaction, presentImageIds)) writer.markChanged();
     await onApplied?.(writer.transaction);
   });

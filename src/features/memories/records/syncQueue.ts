@@ -4,7 +4,7 @@ import { MAX_IMAGE_COUNT } from '../schema';
 import { JSON_LIST } from '../tables/sql';
 import type { ArchiveRecord } from './types';
 
-export interface QueuedRecord extends Pick<ArchiveRecord, 'id' | 'kind'> {
+interface QueuedRecord extends Pick<ArchiveRecord, 'id' | 'kind'> {
   revision: number;
 }
 

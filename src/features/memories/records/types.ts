@@ -29,7 +29,7 @@ export type FieldValues<Fields extends FieldMap> = {
 export type MemoryValues = FieldValues<MemoryRecord['fields']>;
 
 /** What this device knows about a record. None of it syncs. */
-export interface RecordState {
+interface RecordState {
   /** `local` marks the example, and a built-in occasion that has never changed. */
   syncState: SyncState;
   /** True once any version of the record has been pushed or pulled. */

@@ -9,7 +9,7 @@ import { JSON_LIST, type SqlFragment } from './sql';
 const RECENT_DAY_COUNT = 30;
 
 /** Sorts after every date that starts with the text before it. */
-export const PERIOD_END = '-99';
+const PERIOD_END = '-99';
 
 function createCondition(sql: string, ...parameters: SqlValue[]): SqlFragment {
   return { sql, parameters };

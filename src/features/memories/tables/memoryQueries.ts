@@ -15,7 +15,7 @@ export const IMAGE_JSON = `json_object(
   'hasOriginal', ${buildJsonBoolean('hasOriginal')})`;
 
 /** The `json_object` arguments of a `MemorySummary`, from a row of `memories`. */
-export const SUMMARY_PROPERTIES = `
+const SUMMARY_PROPERTIES = `
   'id', memories.id, 'title', title, 'memoryDate', memoryDate,
   'createdAt', memories.createdAt, 'imageCount', imageCount,
   'treasured', ${buildJsonBoolean('treasured')},

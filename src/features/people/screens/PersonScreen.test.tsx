@@ -106,5 +106,5 @@ it('deletes the person, keeps their memories and returns to People', async () =>
 it('explains a link to a person who no longer exists', async () => {
   await renderApp(services, `/people/${services.createId()}`);
 
-  expect(await screen.findByText('This person isn’t here any more')).toBeOnTheScreen();
+  expect(await screen.findByText('This name was deleted')).toBeOnTheScreen();
 });

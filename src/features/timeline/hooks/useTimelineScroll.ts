@@ -75,7 +75,8 @@ export function useTimelineScroll(
 
   return {
     windowQuery,
-    updatePosition: () => moveWindowToRow(listRef.current?.getFirstVisibleIndex() ?? 0),
+    updatePosition: () =>
+      moveWindowToRow(jumpRowIndex.current ?? listRef.current?.getFirstVisibleIndex() ?? 0),
     prepareJump,
     finishJump,
   };

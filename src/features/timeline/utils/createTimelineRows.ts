@@ -1,11 +1,13 @@
 import type { SectionSegment, TimelineRow, TimelineSection, YearRow } from '../types';
 
-// A month's heading needs the width of two tiles.
+// A month's heading needs the width of two tiles, and that of year-only memories three.
 const MIN_COLUMN_SPAN = 2;
+const MIN_YEAR_ONLY_COLUMN_SPAN = 3;
 
 /** A month takes the whole row unless another could fit beside it. */
-function getColumnSpan(memoryCount: number, columnCount: number): number {
-  const columnSpan = Math.max(memoryCount, MIN_COLUMN_SPAN);
+function getColumnSpan(period: string, memoryCount: number, columnCount: number): number {
+  const minColumnSpan = period.endsWith('-00') ? MIN_YEAR_ONLY_COLUMN_SPAN : MIN_COLUMN_SPAN;
+  const columnSpan = Math.max(memoryCount, minColumnSpan);
   return columnSpan + MIN_COLUMN_SPAN <= columnCount ? columnSpan : columnCount;
 }
 
@@ -32,7 +34,7 @@ export function createTimelineRows(
     }
     yearRow.memoryCount += memoryCount;
 
-    const columnSpan = getColumnSpan(memoryCount, columnCount);
+    const columnSpan = getColumnSpan(period, memoryCount, columnCount);
     for (let offset = 0; offset < memoryCount; offset += columnCount) {
       if (columnSpan > freeColumnCount) {
         segments = [];
