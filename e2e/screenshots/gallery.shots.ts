@@ -14,7 +14,7 @@ test('first launch', async ({ page }) => {
 
 test('gallery of samples', async ({ page }) => {
   await openApp(page, '/?archive=samples');
-  await getButton(page, /^Garden card/)
+  await getButton(page, /^Granny Edith/)
     .locator('img')
     .waitFor();
   await saveScreenshots(page, 'gallery');

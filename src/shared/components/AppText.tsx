@@ -5,6 +5,13 @@ import type { ColorName } from '../theme/colors';
 import { textStyles, type TextVariant } from '../theme/textStyles';
 import { useTheme } from '../theme/useTheme';
 
+/** Headings grow less than body text, so that their words still fit a narrow screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  headline: 1.6,
+  headlineItalic: 1.6,
+};
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -21,6 +28,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
     />

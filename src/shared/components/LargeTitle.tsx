@@ -14,7 +14,7 @@ interface LargeTitleProps {
 export function LargeTitle({ title, children }: LargeTitleProps): ReactNode {
   return (
     <View style={styles.row}>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <AppText role="heading" variant="display" style={styles.title}>
         {title}
       </AppText>
       <ChipGroup style={styles.actions}>{children}</ChipGroup>

@@ -47,6 +47,7 @@ export function NavigationBar({
           role="heading"
           variant="title"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useRouter, useSegments } from 'expo-router';
 
 import { useLayout } from '@/shared/hooks/useLayout';
 
@@ -9,9 +9,11 @@ import { useLayout } from '@/shared/hooks/useLayout';
 export function useRevealMemory(): (memoryId: string) => void {
   const router = useRouter();
   const { isTablet } = useLayout();
+  // router.canDismiss() is false on a screen that a link opened, although the tabs are under it.
+  const isAboveTabs = useSegments()[0] !== '(tabs)';
 
   return (memoryId) => {
-    if (router.canDismiss()) router.dismissAll();
+    if (isAboveTabs) router.dismissAll();
     if (isTablet) router.navigate({ pathname: '/', params: { paneMemoryId: memoryId } });
     else router.push({ pathname: '/memory/[memoryId]', params: { memoryId } });
   };

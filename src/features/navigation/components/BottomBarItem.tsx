@@ -48,6 +48,7 @@ export function BottomBarItem({
         variant={isSelected ? 'smallStrong' : 'small'}
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
