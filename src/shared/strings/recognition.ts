@@ -31,6 +31,8 @@ export const recognitionStrings = {
   replaceEdits: 'Replace my edits',
   rerunFinished: 'Every photo has been read',
   noPhotos: 'No photos to read yet',
+  paused: 'Text recognition has paused. It will try again later.',
+  pausedForSpace: 'Text recognition has paused until there is more space on this device.',
   progressLabel: 'Photos read',
   formatEditedWarning: (memoryCount: number): string =>
     `You’ve edited the text of ${commonStrings.formatMemoryCount(memoryCount)}. Keep those edits, or replace them with what is read?`,
@@ -38,5 +40,6 @@ export const recognitionStrings = {
     `Reading… ${commonStrings.formatPhotoCount(photoCount)} to go`,
   formatFailed: (photoCount: number): string =>
     `${commonStrings.formatPhotoCount(photoCount)} couldn’t be read`,
-  formatPaused: (reason: string): string => `Text recognition has paused. ${reason}`,
+  formatTooLong: (maxLength: number): string =>
+    `Keep it to ${commonStrings.formatCount(maxLength, 'character', 'characters')} or fewer.`,
 };

@@ -1,15 +1,22 @@
 export const searchStrings = {
   fieldLabel: 'Search memories',
   placeholder: 'Names, notes or words on a card',
+  shortPlaceholder: 'Names or words',
   introTitle: 'Find it by any word',
   introMessage:
-    'Try a name, a place or a few words you remember. The writing in your photos counts too.',
+    'Try a name, a place or a line you remember. The writing in your photos counts too.',
   recentSearches: 'Recent searches',
   clear: 'Clear',
   clearRecentSearches: 'Clear recent searches',
   nothingMatched: 'Nothing matched',
-  nothingMatchedText: 'Check the spelling, or try just the start of a word.',
-  nothingMatchedFilters: 'Try again with fewer filters.',
+  textAdvice: {
+    title: 'Try another word',
+    message: 'Check the spelling, or type just the start of it.',
+  },
+  filterAdvice: {
+    title: 'Try fewer filters',
+    message: 'A memory has to fit all of them to show here.',
+  },
   clearFilters: 'Clear filters',
   partialMatches: 'Close matches',
   montageTitle: 'Search results',
@@ -23,7 +30,7 @@ export const searchStrings = {
     },
     person: {
       chip: 'Person',
-      title: 'From or to whom?',
+      title: 'Which person?',
       fieldLabel: 'Find a person',
       empty: 'Add who a memory is from or to, and they appear here.',
     },

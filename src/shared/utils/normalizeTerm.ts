@@ -1,4 +1,4 @@
-const ASCII_WORD_PATTERN = /^[a-zA-Z0-9]*$/;
+export const ASCII_WORD_PATTERN = /^[a-zA-Z0-9]*$/;
 
 // Latin, Greek and Cyrillic accents, optional Hebrew and Arabic vowel marks, the Arabic tatweel and
 // variation selectors. Other marks, such as Japanese voicing and Indic vowels, distinguish words.

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { addMemory, listTitles } from '@test/archiveFixtures';
+import { addMemory, listTitles, readRecord } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 
+import { applyRecords } from '../records/applyRecords';
 import { deleteMemories } from '../services/deleteMemories';
 import { updateDetails } from '../services/updateDetails';
 
@@ -37,6 +38,12 @@ it.each([1, 40])(
     expect(await listTitles(services, { text: 'kept' })).toEqual(['Kept']);
   },
 );
+
+it('breaks a tie by the createdAt of a merged record', async () => {
+  const record = await readRecord(services, await addMemory(services, { title: 'Kept longer' }));
+  await applyRecords(services, [{ ...record, createdAt: 1 }], { source: 'cloud' });
+  expect(await listTitles(services, { text: 'kept' })).toEqual(['Kept', 'Kept longer']);
+});
 
 it('leaves no term of replaced notes in the database file', async () => {
   const id = await addMemory(services, { notes: SECRET_WORD });

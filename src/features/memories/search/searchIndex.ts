@@ -18,8 +18,9 @@ type EntryChange = [rowId: number, title: string | null, labels: string, body: s
 /** Above this entry count, rewriting the whole index is faster than `secure-delete`. */
 const MAX_SECURE_DELETE_COUNT = 25;
 
+/** Every term follows a space, so that ranking can find the start of a term as a substring. */
 function getColumnText(text: string): string {
-  return uniq(tokenizeText(text).map(({ term }) => term)).join(' ');
+  return uniq(tokenizeText(text).map(({ term }) => ` ${term}`)).join('');
 }
 
 /** Removes the entries of `rowIds`, and leaves none of their terms in the index. */
@@ -43,6 +44,20 @@ export async function unindexMemories(transaction: SqlExecutor, rowIds: number[]
   }
 }
 
+async function insertEntries(transaction: SqlExecutor, entriesJson: string): Promise<void> {
+  await transaction.query(
+    `INSERT INTO searchIndex (rowid, title, labels, body)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    [entriesJson],
+  );
+  await transaction.query(
+    `INSERT OR REPLACE INTO rankingKeys (rowId, id, createdAt, titleTerms, labelTerms)
+     SELECT memories.rowId, memories.id, createdAt, value ->> 1, value ->> 2
+     FROM json_each(?) CROSS JOIN memories ON memories.rowId = value ->> 0`,
+    [entriesJson],
+  );
+}
+
 async function writeChangedEntries(
   transaction: SqlExecutor,
   changes: EntryChange[],
@@ -62,11 +77,7 @@ async function writeChangedEntries(
     transaction,
     changedRows.flatMap(({ oldRowId }) => oldRowId ?? []),
   );
-  await transaction.query(
-    `INSERT INTO searchIndex (rowid, title, labels, body)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
-    [`[${changedRows.map(({ entryJson }) => entryJson).join(',')}]`],
-  );
+  await insertEntries(transaction, `[${changedRows.map(({ entryJson }) => entryJson).join()}]`);
 }
 
 /** Adds or replaces the entries of `documents`. An entry whose terms are unchanged is not written. */

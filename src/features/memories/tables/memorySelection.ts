@@ -1,6 +1,6 @@
 import type { SqlValue } from '@/lib/database/types';
 
-import { buildTextMatch } from '../search/textMatch';
+import { buildTextMatch, type TextMatch } from '../search/textMatch';
 import type { MemoryQuery } from '../types';
 import {
   buildIdCondition,
@@ -36,13 +36,12 @@ function createLinkSource(
   };
 }
 
-function createRankedSource(score: SqlFragment, filter: SqlFragment): OrderedSource {
+function createRankedSource({ tables, score }: TextMatch, filter: SqlFragment): OrderedSource {
   return {
     tables: {
-      // OFFSET stops SQLite from flattening the subquery and computing the score at each use.
-      sql: `(SELECT rowId, id, createdAt, ${score.sql} AS score
-             FROM memories WHERE ${filter.sql} LIMIT -1 OFFSET 0) memories`,
-      parameters: [...score.parameters, ...filter.parameters],
+      sql: `(SELECT rankingKeys.rowId, rankingKeys.id, rankingKeys.createdAt, ${score.sql} AS score
+             FROM ${tables.sql} WHERE ${filter.sql}) memories`,
+      parameters: [...score.parameters, ...tables.parameters, ...filter.parameters],
     },
     conditions: [],
     sortColumns: ['score', 'createdAt', 'rowId'],
@@ -52,7 +51,8 @@ function createRankedSource(score: SqlFragment, filter: SqlFragment): OrderedSou
 function chooseSource(query: MemoryQuery, now: number): OrderedSource {
   const { personIds, tagIds, order = 'added' } = query;
   const textMatch = buildTextMatch(query.text);
-  if (textMatch) return createRankedSource(textMatch.score, buildMemoryFilter(query, now));
+  if (textMatch)
+    return createRankedSource(textMatch, buildMemoryFilter({ ...query, text: '' }, now));
 
   if (order === 'added' && personIds?.length === 1) {
     const filter = buildMemoryFilter({ ...query, personIds: [] }, now);

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useServices } from '@/lib/services/ServicesContext';
 import { useToast } from '@/shared/hooks/useToast';
 import { recognitionStrings } from '@/shared/strings/recognition';
-import { getErrorMessage } from '@/shared/utils/errors';
+import { isDiskFullError } from '@/shared/utils/errors';
 
 import { startRecognitionQueue } from '../services/recognitionQueue';
 
@@ -12,7 +12,9 @@ export function RecognitionProvider({ children }: { children: ReactNode }): Reac
   const services = useServices();
   const { showToast } = useToast();
   const reportError = useEffectEvent((error: unknown) =>
-    showToast(recognitionStrings.formatPaused(getErrorMessage(error))),
+    showToast(
+      isDiskFullError(error) ? recognitionStrings.pausedForSpace : recognitionStrings.paused,
+    ),
   );
 
   useEffect(() => startRecognitionQueue(services, (error) => reportError(error)), [services]);

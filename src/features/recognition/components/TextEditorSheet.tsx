@@ -21,7 +21,7 @@ export function TextEditorSheet({ editor }: { editor: TextEditor }): ReactNode {
       action={
         <PillButton
           label={commonStrings.save}
-          disabled={editor.isSaving}
+          disabled={editor.isSaving || editor.error !== null}
           onPress={editor.saveText}
         />
       }
@@ -34,6 +34,7 @@ export function TextEditorSheet({ editor }: { editor: TextEditor }): ReactNode {
         multiline
         autoFocus
         value={editor.text}
+        error={editor.error}
         onChangeText={editor.setText}
         containerStyle={styles.field}
         style={styles.input}
@@ -52,7 +53,7 @@ export function TextEditorSheet({ editor }: { editor: TextEditor }): ReactNode {
 
 // The field shrinks to the height above the keyboard, and scrolls its own text.
 const styles = StyleSheet.create({
-  field: { flexShrink: 1 },
-  input: { height: 520, minHeight: 0, maxHeight: '100%' },
+  field: { flex: 1 },
+  input: { minHeight: 0 },
   resetButton: { alignSelf: 'flex-start' },
 });

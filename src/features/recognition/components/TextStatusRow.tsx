@@ -29,7 +29,7 @@ export function TextStatusRow({ memory, onEdit }: TextStatusRowProps): ReactNode
   const hasFailed = status === 'failed' || status === 'partlyFailed';
 
   return (
-    <ChipGroup>
+    <ChipGroup style={hasFailed && styles.failedRow}>
       {status === 'reading' && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
       <AppText
         aria-live="polite"
@@ -60,6 +60,7 @@ export function TextStatusRow({ memory, onEdit }: TextStatusRowProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  failedRow: { marginTop: spacing.xs },
   status: { flexGrow: 1, flexShrink: 1 },
   actions: { flexShrink: 1, columnGap: spacing.lg },
 });

@@ -92,6 +92,13 @@ describe('RecognizedTextCard', () => {
     expect(getTextField()).toHaveDisplayValue('Typed');
   });
 
+  it('refuses oversized text at the field', async () => {
+    await openMemory();
+    await typeText('a'.repeat(100_001));
+    expect(screen.getByText('Keep it to 100,000 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   it('replaces edited text after a confirmation', async () => {
     await setEditedText(services, memoryId, 'Typed');
     await openMemory();

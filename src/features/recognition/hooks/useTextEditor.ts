@@ -13,6 +13,8 @@ export interface TextEditor {
   isOpen: boolean;
   isSaving: boolean;
   text: string;
+  /** Why `text` cannot be saved. */
+  error: string | null;
   setText: (text: string) => void;
   openEditor: () => void;
   /** Asks first when the text has changed. */
@@ -21,6 +23,9 @@ export interface TextEditor {
   /** Asks, then replaces the user's text with newly recognised text. */
   resetText: () => void;
 }
+
+/** Above the text of 20 densely printed pages. */
+const MAX_TEXT_LENGTH = 100_000;
 
 const DISCARD_CONFIRMATION = {
   title: recognitionStrings.discardTitle,
@@ -73,6 +78,7 @@ export function useTextEditor(memory: Memory): TextEditor {
     isOpen,
     isSaving: save.isPending || reset.isPending,
     text,
+    error: text.length > MAX_TEXT_LENGTH ? recognitionStrings.formatTooLong(MAX_TEXT_LENGTH) : null,
     setText,
     openEditor,
     closeEditor: () => void closeEditor(),

@@ -14,22 +14,27 @@ export async function recognizePendingImages(
 ): Promise<void> {
   const silentServices = { ...services, archiveChanges: createEmitter() };
   let emittedAt = services.getCurrentTime();
-  let hasUnemittedChange = false;
+  let emitDeadline = Infinity;
 
-  while (!signal?.aborted) {
-    const image = await findPendingImage(services);
-    if (!image) break;
-    await recognizeImage(silentServices, image);
-    hasUnemittedChange = true;
-
-    const intervalMs = image.hasText ? RERUN_EMIT_INTERVAL_MS : FIRST_RUN_EMIT_INTERVAL_MS;
-    if (services.getCurrentTime() - emittedAt >= intervalMs) {
-      services.archiveChanges.emit();
-      emittedAt = services.getCurrentTime();
-      hasUnemittedChange = false;
-    }
+  function emitChange(): void {
+    emittedAt = services.getCurrentTime();
+    emitDeadline = Infinity;
+    services.archiveChanges.emit();
   }
-  if (hasUnemittedChange) services.archiveChanges.emit();
+
+  try {
+    while (!signal?.aborted) {
+      const image = await findPendingImage(services);
+      if (!image) break;
+      await recognizeImage(silentServices, image);
+
+      const intervalMs = image.hasText ? RERUN_EMIT_INTERVAL_MS : FIRST_RUN_EMIT_INTERVAL_MS;
+      emitDeadline = Math.min(emitDeadline, emittedAt + intervalMs);
+      if (services.getCurrentTime() >= emitDeadline) emitChange();
+    }
+  } finally {
+    if (emitDeadline !== Infinity) emitChange();
+  }
 }
 
 /**

@@ -28,6 +28,8 @@ export function ResultRow({ memory, queryTerms, isActive, onPress }: ResultRowPr
   const { isLargeText } = useLayout();
   const { title, caption, snippet } = describeResult(memory, queryTerms);
   const lineCount = isLargeText ? 4 : 2;
+  // Truncating a matched title could hide the match.
+  const titleLineCount = title.some(({ isMatch }) => isMatch) ? undefined : lineCount;
 
   return (
     <AppPressable
@@ -42,7 +44,7 @@ export function ResultRow({ memory, queryTerms, isActive, onPress }: ResultRowPr
         isActive={isActive}
       />
       <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
-        <HighlightedText segments={title} variant="itemTitle" numberOfLines={lineCount} />
+        <HighlightedText segments={title} variant="itemTitle" numberOfLines={titleLineCount} />
         <HighlightedText
           segments={caption}
           variant="caption"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LargeTitle } from '@/shared/components/LargeTitle';
 import { SearchField } from '@/shared/components/SearchField';
@@ -7,6 +7,7 @@ import { commonStrings } from '@/shared/strings/common';
 import { searchStrings } from '@/shared/strings/search';
 
 const MAX_QUERY_LENGTH = 200;
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 350;
 
 interface SearchHeaderProps {
   text: string;
@@ -22,12 +23,15 @@ export function SearchHeader({
   onSubmit,
   children,
 }: SearchHeaderProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
+
   return (
     <View>
       <LargeTitle title={commonStrings.tabs.search} />
       <SearchField
         label={searchStrings.fieldLabel}
-        placeholder={searchStrings.placeholder}
+        placeholder={isNarrow ? searchStrings.shortPlaceholder : searchStrings.placeholder}
         maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={onChangeText}

@@ -64,7 +64,7 @@ export function SearchList({
       ListFooterComponent={idleContent ? null : <PagedListFooter list={list} />}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={list.loadNextPage}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={0.8}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingHorizontal }]}

@@ -1,3 +1,4 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { PlayMontageButton } from '@/features/montage';
 import { AppText } from '@/shared/components/AppText';
 import { Chip } from '@/shared/components/Chip';
 import { Divider } from '@/shared/components/Divider';
+import { EmptyState } from '@/shared/components/EmptyState';
 import { SectionLabel } from '@/shared/components/SectionLabel';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { commonStrings } from '@/shared/strings/common';
@@ -59,9 +61,10 @@ export function NoMatchSummary({
       {hasPartialMatches ? (
         <SectionLabel>{searchStrings.partialMatches}</SectionLabel>
       ) : (
-        <AppText color="textSecondary" style={styles.hint}>
-          {hasFilters ? searchStrings.nothingMatchedFilters : searchStrings.nothingMatchedText}
-        </AppText>
+        <EmptyState
+          icon={SearchX}
+          {...(hasFilters ? searchStrings.filterAdvice : searchStrings.textAdvice)}
+        />
       )}
     </View>
   );
@@ -69,5 +72,4 @@ export function NoMatchSummary({
 
 const styles = StyleSheet.create({
   divider: { marginTop: spacing.xs },
-  hint: { marginTop: spacing.md },
 });

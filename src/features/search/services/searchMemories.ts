@@ -1,7 +1,6 @@
 import { buildPartialMatch } from '@/features/memories/search/textMatch';
-import { countMemories } from '@/features/memories/services/countMemories';
 import { listMemoryRowIds } from '@/features/memories/services/listMemories';
-import { buildMemoryFilter, joinConditions } from '@/features/memories/tables/memoryFilter';
+import { buildMemoryFilter } from '@/features/memories/tables/memoryFilter';
 import { readMemories } from '@/features/memories/tables/memoryQueries';
 import type { MemoryCursor } from '@/features/memories/tables/memorySelection';
 import type { MemoryQuery } from '@/features/memories/types';
@@ -11,8 +10,10 @@ import { getQueryTerms } from '@/shared/utils/tokenizeText';
 
 import type { SearchItem } from '../types';
 import { getSignificantTerms } from '../utils/getSignificantTerms';
+import { countMatches } from './countMatches';
 
-export const SEARCH_PAGE_SIZE = 20;
+/** Fills a tablet's screen. Each keystroke reads a page, so it is no larger. */
+export const SEARCH_PAGE_SIZE = 12;
 
 export type SearchCursor = { matchCursor: MemoryCursor } | { partialMatchOffset: number };
 type SearchPage = Page<SearchItem, SearchCursor>;
@@ -51,12 +52,13 @@ async function listPartialMatches(
   const terms = getSignificantTerms(text);
   if (terms.length === 0) return { items: [], nextCursor: null };
 
-  const { condition, score } = buildPartialMatch(terms);
-  const filter = joinConditions([condition, buildMemoryFilter(filters, services.getCurrentTime())]);
+  const { tables, score } = buildPartialMatch(terms);
+  const filter = buildMemoryFilter(filters, services.getCurrentTime());
   const rows = await services.database.query<{ rowId: number }>(
-    `SELECT rowId FROM memories WHERE ${filter.sql}
-     ORDER BY ${score.sql} DESC, createdAt DESC, rowId DESC LIMIT ${SEARCH_PAGE_SIZE + 1} OFFSET ?`,
-    [...filter.parameters, ...score.parameters, offset],
+    `SELECT rankingKeys.rowId AS rowId FROM ${tables.sql} WHERE ${filter.sql}
+     ORDER BY ${score.sql} DESC, rankingKeys.createdAt DESC, rankingKeys.rowId DESC
+     LIMIT ${SEARCH_PAGE_SIZE + 1} OFFSET ?`,
+    [...tables.parameters, ...filter.parameters, ...score.parameters, offset],
   );
   const rowIds = rows.slice(0, SEARCH_PAGE_SIZE).map(({ rowId }) => rowId);
   return {
@@ -76,7 +78,7 @@ export async function searchMemories(
 
   const matches = await listMatches(services, query, null);
   const matchCount = matches.nextCursor
-    ? (await countMemories(services, query)).memoryCount
+    ? await countMatches(services, query)
     : matches.items.length;
   const { items, nextCursor } =
     matchCount > 0 ? matches : await listPartialMatches(services, query, 0);

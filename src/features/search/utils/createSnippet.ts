@@ -1,6 +1,6 @@
 // A result shows two lines of about 25 characters on a small phone, and the match must be on them.
 const MAX_LEADING_LENGTH = 22;
-const MAX_SNIPPET_LENGTH = 160;
+const MAX_SNIPPET_LENGTH = 140;
 
 /** Returns one line of whole words of `text` around `matchIndex`, with an ellipsis at a cut end. */
 export function createSnippet(text: string, matchIndex: number): string {

@@ -23,9 +23,10 @@ function formatPeople(prefix: string, people: Label[]): string | null {
 // The date is not searched, so it is not highlighted.
 function createCaption({ memoryDate }: Memory, name: string, queryTerms: string[]): TextSegment[] {
   const date = memoryDate ? formatMemoryDate(memoryDate, 'short') : commonStrings.dateUnknown;
+  const unbrokenDate = date.replaceAll(' ', '\u00a0');
   return [
     ...highlightMatches(name, queryTerms),
-    { text: name ? SEPARATOR + date : date, isMatch: false },
+    { text: name ? SEPARATOR + unbrokenDate : unbrokenDate, isMatch: false },
   ];
 }
 
@@ -39,7 +40,6 @@ function listLabelTexts({ senders, recipients, occasion, tags }: Memory): string
 }
 
 function findSnippet(texts: string[], queryTerms: string[]): string | null {
-  if (queryTerms.length === 0) return null;
   for (const text of texts) {
     const firstMatch = findMatches(text, queryTerms).at(0);
     if (firstMatch) return createSnippet(text, firstMatch.start);
@@ -53,10 +53,11 @@ export function describeResult(memory: Memory, queryTerms: string[]): ResultDesc
   const shownTerms = findMatches(`${memory.title} ${captionName}`, queryTerms).map(
     ({ term }) => term,
   );
-  const bodyTexts = compact([memory.recognizedText, memory.notes]);
+  // An empty line separates the texts of two images, which a snippet must not join.
+  const paragraphs = [memory.recognizedText, memory.notes].flatMap((text) => text.split('\n\n'));
   const snippet =
-    findSnippet([...bodyTexts, ...listLabelTexts(memory)], difference(queryTerms, shownTerms)) ??
-    findSnippet(bodyTexts, shownTerms) ??
+    findSnippet([...paragraphs, ...listLabelTexts(memory)], difference(queryTerms, shownTerms)) ??
+    findSnippet(paragraphs, shownTerms) ??
     createSnippet(memory.notes || memory.recognizedText, 0);
 
   return {

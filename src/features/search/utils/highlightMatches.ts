@@ -1,12 +1,13 @@
-import { normalizeTerm } from '@/shared/utils/normalizeTerm';
+import { ASCII_WORD_PATTERN, normalizeTerm } from '@/shared/utils/normalizeTerm';
 import { tokenizeText, type Token } from '@/shared/utils/tokenizeText';
 
 import type { TextSegment } from '../types';
 
 const CHARACTER_PATTERN = /\P{M}\p{M}*/gu;
 
-/** Normalising can change a length (ß, Nan’s), so `queryTerm.length` is no offset into `word`. */
+/** Normalising can change a length (ß, Nan’s), so the match is measured in `word` itself. */
 function getMatchedLength(word: string, queryTerm: string): number {
+  if (ASCII_WORD_PATTERN.test(word)) return queryTerm.length;
   let length = 0;
   for (const character of word.match(CHARACTER_PATTERN) ?? []) {
     length += character.length;
@@ -17,15 +18,19 @@ function getMatchedLength(word: string, queryTerm: string): number {
 
 /** Returns the ranges of `text` that `queryTerms` match, in text order. Ranges can overlap. */
 export function findMatches(text: string, queryTerms: string[]): Token[] {
-  const matches: Token[] = [];
-  for (const { term, start, end } of tokenizeText(text)) {
-    for (const queryTerm of queryTerms) {
-      if (!term.startsWith(queryTerm)) continue;
-      const length = getMatchedLength(text.slice(start, end), queryTerm);
-      matches.push({ term: queryTerm, start, end: start + length });
-    }
-  }
-  return matches;
+  if (queryTerms.length === 0) return [];
+  // Terms need no escaping. Without a JIT, one pattern rejects a token faster than a loop does.
+  const prefixPattern = new RegExp(`^(?:${queryTerms.join('|')})`);
+  const matchedTokens = tokenizeText(text).filter(({ term }) => prefixPattern.test(term));
+  return matchedTokens.flatMap(({ term, start, end }) =>
+    queryTerms
+      .filter((queryTerm) => term.startsWith(queryTerm))
+      .map((queryTerm) => ({
+        term: queryTerm,
+        start,
+        end: start + getMatchedLength(text.slice(start, end), queryTerm),
+      })),
+  );
 }
 
 /** Splits `text`, in its original spelling, into the parts that `queryTerms` match and the rest. */
