@@ -1,6 +1,7 @@
 const ENVIRONMENT_OPTIONS = {
   archive: process.env.EXPO_PUBLIC_ARCHIVE,
   cloud: process.env.EXPO_PUBLIC_CLOUD,
+  codec: process.env.EXPO_PUBLIC_CODEC,
   database: process.env.EXPO_PUBLIC_DATABASE,
   disk: process.env.EXPO_PUBLIC_DISK,
   photoAccess: process.env.EXPO_PUBLIC_PHOTO_ACCESS,

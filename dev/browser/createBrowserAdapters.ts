@@ -6,6 +6,8 @@ import type { Adapters } from '@/lib/services/types';
 import { commonAdapters } from '@/platform/commonAdapters';
 import { systemPhotoPicker } from '@/platform/systemPhotoPicker';
 
+import { getDevOption } from '../getDevOption';
+import { createWorkerImageCodec } from './createWorkerImageCodec';
 import { domAlerts } from './domAlerts';
 import { openWorkerSqlConnection } from './openWorkerSqlConnection';
 import { opfsFileStorage } from './opfsFileStorage';
@@ -16,6 +18,8 @@ export function createBrowserAdapters(): Adapters {
     ...commonAdapters,
     sqlConnection: openWorkerSqlConnection(),
     files: opfsFileStorage,
+    imageCodec:
+      getDevOption('codec') === 'expo' ? commonAdapters.imageCodec : createWorkerImageCodec(),
     skia: Skia,
     photoLibrary: systemPhotoPicker,
     recognizer: tesseractRecognizer,

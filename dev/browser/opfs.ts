@@ -2,9 +2,15 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
+const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
+
 async function openDirectory(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
+  const cachedDirectory = directoriesByPath.get(names.join('/'));
+  if (cachedDirectory) return cachedDirectory;
+
   let directory = await navigator.storage.getDirectory();
   for (const name of names) directory = await directory.getDirectoryHandle(name, { create });
+  directoriesByPath.set(names.join('/'), directory);
   return directory;
 }
 

@@ -24,6 +24,12 @@ export async function openApp(page: Page, url = '/'): Promise<void> {
   await Promise.race([launch, launchFailure]);
 }
 
+/** Waits until every mounted image view has a source; a missing copy is rendered first. */
+export async function waitForImages(page: Page): Promise<void> {
+  const emptyImageViews = page.locator('[data-expoimage]:not(:has(img)):visible');
+  await expect(emptyImageViews).toHaveCount(0, { timeout: 90_000 });
+}
+
 /** Finds a button on the top screen. Covered screens stay in the document, before it. */
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true }).last();

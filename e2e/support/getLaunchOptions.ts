@@ -34,8 +34,6 @@ export function getLaunchOptions(): LaunchOptions {
       '--enable-unsafe-swiftshader',
       '--disable-accelerated-2d-canvas',
       '--disable-gpu-compositing',
-      // canvas.toBlob otherwise waits for idle time, which takes seconds on a busy machine.
-      '--enable-blink-features=NoIdleEncodingForWebTests',
     ],
   };
 }

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { waitForImages } from './app';
+
 const DEVICES = {
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   small: { width: 320, height: 568, insets: { top: 20 } },
@@ -9,7 +11,7 @@ const DEVICES = {
   rotated: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
 };
 const SCHEMES = ['light', 'dark'] as const;
-const SETTLE_DELAY_MS = 600;
+const SETTLE_DELAY_MS = 400;
 const CELL_SIZE = { width: 700, height: 844 };
 const CELL_GAP = 16;
 
@@ -53,6 +55,7 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
       await page.setViewportSize(viewport);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.emulateMedia({ colorScheme });
+      await waitForImages(page);
       await page.waitForTimeout(SETTLE_DELAY_MS);
       const path = `screenshots/${variant}/${name}.png`;
       screenshotsByScheme[colorScheme].push(await page.screenshot({ path }));

@@ -26,7 +26,7 @@ export const batchStrings = {
 
   import: {
     title: 'Several keepsakes',
-    question: 'How many photos is each keepsake?',
+    question: 'How many photos of each?',
     formatKeepsake: (position: number): string => `Keepsake ${position}`,
     formatGroupSize: (position: number, photoCount: number): string =>
       `${commonStrings.formatPhotoCount(photoCount)} in keepsake ${position}`,
