@@ -14,11 +14,8 @@ const MIN_SAMPLE_COUNT = 30;
 const MAX_SAMPLE_COUNT = 100;
 /** A blank page with a fold or a shadow has edges in fewer directions than this. */
 const MIN_DIRECTION_COUNT = 5;
-// Widths are in pixels.
-const IDEAL_EDGE_WIDTH = 2;
-const MAX_SHARP_EDGE_WIDTH = 3.5;
-/** Motion smears thin strokes into bands, whose edges are only a little wider than the rest. */
-const MAX_WIDTH_ANISOTROPY = 1.55;
+/** In pixels. A perfectly sharp edge measures 2. */
+const MAX_SHARP_EDGE_WIDTH = 3.6;
 
 function groupEdgesByDirection(gradient: Gradient): number[][] {
   'worklet';
@@ -30,21 +27,25 @@ function groupEdgesByDirection(gradient: Gradient): number[][] {
   return groups;
 }
 
-/** Median width of the steepest edges, so that soft artwork beside crisp detail counts as sharp. */
+/** Mean width of the steepest edges, so that soft artwork beside crisp detail counts as sharp. */
 function measureSteepestEdges(indices: number[], luma: Channel, gradient: Gradient): number {
   'worklet';
   const { squaredMagnitudes } = gradient;
   const sortedMagnitudes = new Uint32Array(indices.map((index) => squaredMagnitudes[index])).sort();
   const threshold = sortedMagnitudes[Math.max(0, indices.length - MAX_SAMPLE_COUNT)];
-  const widths = indices
-    .filter((index) => squaredMagnitudes[index] >= threshold)
-    .map((index) => measureEdgeWidth(luma, gradient, index))
-    .sort((first, second) => first - second);
-  return widths[Math.floor(widths.length / 2)];
+  let weightedSum = 0;
+  let totalWeight = 0;
+  for (const index of indices) {
+    const weight = squaredMagnitudes[index];
+    if (weight < threshold) continue;
+    weightedSum += weight * measureEdgeWidth(luma, gradient, index);
+    totalWeight += weight;
+  }
+  return weightedSum / totalWeight;
 }
 
 /**
- * True when the image is out of focus (wide edges in every direction) or shaken (in one).
+ * True when the image is out of focus (wide edges in every direction) or shaken (in some).
  * An image with too few edges to judge, such as a blank page, is not blurred.
  */
 export function detectBlur(image: RgbaImage): boolean {
@@ -54,7 +55,5 @@ export function detectBlur(image: RgbaImage): boolean {
   const widths = groupEdgesByDirection(gradient)
     .filter((indices) => indices.length >= MIN_SAMPLE_COUNT)
     .map((indices) => measureSteepestEdges(indices, luma, gradient));
-  const narrowestWidth = Math.max(IDEAL_EDGE_WIDTH, Math.min(...widths));
-  const maxSharpWidth = Math.min(MAX_SHARP_EDGE_WIDTH, MAX_WIDTH_ANISOTROPY * narrowestWidth);
-  return widths.length >= MIN_DIRECTION_COUNT && Math.max(...widths) > maxSharpWidth;
+  return widths.length >= MIN_DIRECTION_COUNT && Math.max(...widths) > MAX_SHARP_EDGE_WIDTH;
 }

@@ -1,5 +1,5 @@
 import type { Channel } from './colorChannels';
-import { getSignedDistance } from './lineGeometry';
+import { getAbsoluteCosine, getSignedDistance } from './lineGeometry';
 import type { Quadrilateral } from './quadrilateralSearch';
 import { hasSameColorOutside, isBrighterInside } from './sideContrast';
 import type { Side } from './sideScore';
@@ -48,9 +48,11 @@ function isPrintedBorder(visibleSides: Side[], areaFraction: number, luma: Chann
   if (alignedCount >= 2 && isNearlyAligned) return true;
   if (sideCount === 4 && areaFraction < MIN_PRINTED_PANEL_AREA_FRACTION) return false;
   if (alignedCount >= 2) return brighterCount < sideCount;
-  // Any two lines of artwork enclose a region together with the image's borders.
-  const isAmbiguous = isNearlyAligned || sideCount === 2;
-  return isAmbiguous && brighterCount <= sideCount / 2;
+  if (isNearlyAligned) return brighterCount <= sideCount / 2;
+  if (sideCount > 2) return false;
+  // Any two lines of artwork enclose a region with the image's borders, above all if they cross.
+  const areOpposite = getAbsoluteCosine(visibleSides[0].line, visibleSides[1].line) > Math.SQRT1_2;
+  return brighterCount < (areOpposite ? 1 : 2);
 }
 
 /** True when both the paper's colour and one of its edges continue past a side. */
