@@ -31,14 +31,14 @@ async function pickDirectory(alerts: Alerts): Promise<ExternalEntry | null> {
 }
 
 /** The faulty drive truncates the back of every card. */
-async function copyFile(source: string, destination: string): Promise<void> {
-  if (`${source} ${destination}`.includes(SLOW_DRIVE)) await delay(SLOW_COPY_DELAY_MS);
+async function writeCopy(destination: string, bytes: Uint8Array): Promise<void> {
+  if (destination.includes(SLOW_DRIVE)) await delay(SLOW_COPY_DELAY_MS);
   const isTruncated = destination.includes(FAULTY_DRIVE) && destination.includes('/back-');
-  await writeBlob(destination, isTruncated ? new Blob() : await readBlob(source));
+  await writeBlob(destination, new Blob(isTruncated ? [] : [bytes.slice()]));
 }
 
 /** Behaves like Android under an Android user agent, and otherwise like iOS. */
-export function createBrowserBackupServices({ alerts }: Services): BackupServices {
+export function createBrowserBackupServices({ alerts, files }: Services): BackupServices {
   return {
     externalStorage: {
       isAccessPersistent: navigator.userAgent.includes('Android'),
@@ -62,8 +62,12 @@ export function createBrowserBackupServices({ alerts }: Services): BackupService
         new Uint8Array(await (await readBlob(fileUri)).slice(0, maxByteCount).arrayBuffer()),
       writeText: (directoryUri, name, text) =>
         writeBlob(`${directoryUri}/${name}`, new Blob([text])),
-      exportFile: (source, directoryUri, name) => copyFile(source, `${directoryUri}/${name}`),
-      importFile: copyFile,
+      exportFile: async (source, directoryUri, name) =>
+        writeCopy(`${directoryUri}/${name}`, await files.readBytes(source)),
+      async importFile(fileUri, destination) {
+        if (fileUri.includes(SLOW_DRIVE)) await delay(SLOW_COPY_DELAY_MS);
+        await writeBlob(destination, await readBlob(fileUri));
+      },
       deleteFile: removeEntry,
     },
   };

@@ -5,7 +5,7 @@ import { pickDrive, removeDriveFiles, uninstallApp } from '../support/backupDriv
 import { saveScreenshots } from '../support/saveScreenshots';
 
 async function saveState(page, name, text) {
-  await expect(page.getByText(text).last()).toBeVisible({ timeout: 180_000 });
+  await expect(page.getByText(text).last()).toBeVisible({ timeout: 120_000 });
   await saveScreenshots(page, name);
 }
 
@@ -38,7 +38,7 @@ test.describe('on Android', () => {
   test('remembered backup', async ({ page }) => {
     await openApp(page, '/settings/backup?archive=3');
     await pickDrive(page, 'Back up now', 'USB stick');
-    await expect(page.getByText('Backup complete')).toBeVisible({ timeout: 180_000 });
+    await expect(page.getByText('Backup complete')).toBeVisible({ timeout: 120_000 });
     await openApp(page, '/settings/backup');
     await saveState(page, 'backup-remembered', 'Every memory is backed up');
     await removeDriveFiles(page, /./);
@@ -50,7 +50,7 @@ test.describe('on Android', () => {
 test('restore', async ({ page }) => {
   await openApp(page, '/settings/backup?archive=4');
   await pickDrive(page, 'Back up now', 'Slow drive');
-  await expect(page.getByText('Backup complete')).toBeVisible({ timeout: 180_000 });
+  await expect(page.getByText('Backup complete')).toBeVisible({ timeout: 120_000 });
   await uninstallApp(page);
 
   await openApp(page, '/settings/restore?disk=full');
@@ -72,12 +72,11 @@ test('restore', async ({ page }) => {
 test('restore of deleted memories from a damaged backup', async ({ page }) => {
   await openApp(page, '/settings/backup?archive=samples');
   await pickDrive(page, 'Back up now', 'USB stick');
-  await expect(page.getByText('Backup complete')).toBeVisible({ timeout: 180_000 });
+  await expect(page.getByText('Backup complete')).toBeVisible({ timeout: 120_000 });
   await removeDriveFiles(page, /garden.*back-.*-original|robin.*json/);
   await openApp(page);
   await page.getByText('Garden card for my 40th').click();
-  await getButton(page, 'More').click();
-  await getButton(page, /Delete/).click();
+  await getButton(page, 'Delete memory').click();
   await pressAlertButton(page, 'Delete');
   await expect(page.getByText('Garden card for my 40th')).toHaveCount(0);
 

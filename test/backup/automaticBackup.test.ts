@@ -38,10 +38,9 @@ function startTask(services) {
   return task;
 }
 
-function waitForStatus(task, expectedStatus) {
-  return waitFor(() => expect(task.state.getState().status).toBe(expectedStatus), {
-    timeout: 20_000,
-  });
+async function waitForRun(task, runCount = 1) {
+  await waitFor(() => expect(task.run).toHaveBeenCalledTimes(runCount), { timeout: 20_000 });
+  await task.run.mock.results.at(-1).value;
 }
 
 describe('automatic backup', () => {
@@ -56,7 +55,7 @@ describe('automatic backup', () => {
     const task = startTask(services);
 
     await addMemory(services, 'Drawing');
-    await waitForStatus(task, 'finished');
+    await waitForRun(task);
 
     expect(findFiles(directory, /drawing/)).toHaveLength(3);
   });
@@ -66,7 +65,7 @@ describe('automatic backup', () => {
     await addMemory(services, 'Drawing');
     const restarted = await restartServices(services);
 
-    await waitForStatus(startTask(restarted), 'finished');
+    await waitForRun(startTask(restarted));
 
     expect(await getBackupStatus(restarted)).toMatchObject({
       completedMemoryCount: 3,
@@ -79,7 +78,7 @@ describe('automatic backup', () => {
     const listEntries = jest.spyOn(services.externalStorage, 'listEntries');
     await updateDetails(services, robinId, { treasured: true });
 
-    await waitForStatus(startTask(services), 'finished');
+    await waitForRun(startTask(services));
 
     expect(listEntries).toHaveBeenCalledWith(expect.stringContaining('/robin-'));
     expect(listEntries).not.toHaveBeenCalledWith(expect.stringContaining('/ticket-'));
@@ -89,7 +88,7 @@ describe('automatic backup', () => {
     const { services, rootPath } = await createRememberedBackup();
     await renameLabel(services, 'person', (await listLabels(services, 'person'))[0].id, 'Granny');
 
-    await waitForStatus(startTask(services), 'finished');
+    await waitForRun(startTask(services));
 
     expect(fs.readFileSync(join(rootPath, 'index.html'), 'utf8')).toContain('<dd>Granny</dd>');
   });
@@ -99,14 +98,28 @@ describe('automatic backup', () => {
     fs.renameSync(rootPath, `${rootPath} disconnected`);
     await addMemory(services, 'Drawing');
     const task = startTask(services);
-    await waitForStatus(task, 'failed');
+    await waitForRun(task);
     await delay(20 * QUIET_PERIOD_MS);
+    expect(task.run).toHaveBeenCalledTimes(1);
 
     fs.renameSync(`${rootPath} disconnected`, rootPath);
     automaticBackup.handleForeground();
-    await waitForStatus(task, 'finished');
+    await waitForRun(task, 2);
 
-    expect(task.run).toHaveBeenCalledTimes(2);
+    expect(await getBackupStatus(services)).toMatchObject({ changedCount: 0 });
+  });
+
+  it('does not restart a backup that the user has cancelled', async () => {
+    const { services, directory } = await createArchive();
+    services.externalStorage.isAccessPersistent = true;
+    const task = startTask(services);
+
+    const backup = task.run((options) => backUpTo(services, directory, options));
+    task.cancel();
+    await backup;
+    await delay(20 * QUIET_PERIOD_MS);
+
+    expect(task.run).toHaveBeenCalledTimes(1);
   });
 
   it('does not run once switched off', async () => {

@@ -74,6 +74,16 @@ describe('a backup with a damaged part', () => {
     },
   );
 
+  it('reports how many memories a partly copied backup lacks', async () => {
+    const { freshServices, directory, rootPath } = await createBackedUpArchive();
+    fs.rmSync(join(rootPath, '1987'), { recursive: true });
+
+    expect(await restoreFrom(freshServices, directory)).toMatchObject({
+      addedMemoryCount: 1,
+      problems: [{ name: '1 memory', reason: 'missingDirectories' }],
+    });
+  });
+
   it('refuses a memory that claims the images of another', async () => {
     const { services, directory } = await createBackedUpArchive();
     editJson(findRobinDocument(directory), ({ record }) => (record.id = services.createId()));

@@ -48,7 +48,8 @@ export type ProblemReason =
   | 'writeFailed'
   | 'originalNotInBackup'
   | 'damagedDocument'
-  | 'missingDocument';
+  | 'missingDocument'
+  | 'missingDirectories';
 
 export interface Problem {
   /** A memory's title, or the name of a file or directory. */

@@ -18,8 +18,7 @@ export const backupStrings = {
     chooseLocation: 'Choose somewhere else to keep a copy, such as a cloud drive or a USB stick.',
     updateBackup: 'Only what has changed is copied. Keep your backup somewhere off this device.',
     emptyTitle: 'Nothing to back up yet',
-    emptyMessage:
-      'Once you have added a memory, come back to keep a copy somewhere off this device.',
+    emptyMessage: 'Add a memory, then come back to keep a copy somewhere else.',
     syncedTitle: 'Synced, but not backed up',
     syncedMessage:
       'Sync copies deletions too. Keep a backup off this device as well, on a cloud drive or a USB stick.',
@@ -72,6 +71,7 @@ export const backupStrings = {
       writeFailed: 'Could not be copied and checked.',
       originalNotInBackup: 'A photo is missing from the backup, or has been altered.',
       damagedDocument: 'A file of details is damaged and could not be read.',
+      missingDirectories: 'No longer in this backup. It may have been only partly copied.',
       missingDocument: 'This folder has no file of details.',
     },
   },

@@ -19,6 +19,7 @@ export const restoreStrings = {
   formatFoundImages: (count: number): string =>
     `With ${formatPhotoCount(count)}, checked one by one as they come back.`,
   nothingMissing: 'Nothing in this backup is missing from this device.',
+  nothingReadableMissing: 'Whatever could be read is already on this device.',
   onlyDeletedMissing: 'Only things you deleted are missing from this device.',
   newMemories: 'New to this device',
   updatedMemories: 'With newer details or photos',
@@ -32,6 +33,7 @@ export const restoreStrings = {
     ]),
   restore: 'Restore now',
   runningTitle: 'Restoring',
+  stopped: 'Stopping. Whatever is already restored stays.',
   completeTitle: 'Your memories are back',
   partialTitle: 'Restored what could be read',
   formatResult: (addedCount: number, updatedCount: number): string =>

@@ -73,10 +73,10 @@ export function BackupCard({
       </>
     );
   }
-  // `status` is read again just after the task has finished.
+  // The result holds until an image is added. Just after the task, `status` is still the old one.
   if (
     task.status === 'finished' &&
-    (status.changedCount === 0 || status.completedAt !== task.result.completedAt)
+    (status.notBackedUpCount === 0 || status.completedAt !== task.result.completedAt)
   ) {
     return (
       <StatusCard

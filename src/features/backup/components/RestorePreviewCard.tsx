@@ -30,14 +30,19 @@ export function RestorePreviewCard({
     summary;
   const hasChanges = newMemoryCount + updatedMemoryCount + labelCount > 0;
   const hasDeleted = deletedMemoryCount + deletedImageCount > 0;
-  const unchangedMessage = hasDeleted ? strings.onlyDeletedMissing : strings.nothingMissing;
+
+  function getMessage(): string {
+    if (hasChanges) return strings.formatFoundImages(summary.imageCount);
+    if (hasDeleted) return strings.onlyDeletedMissing;
+    return summary.problems.length > 0 ? strings.nothingReadableMissing : strings.nothingMissing;
+  }
 
   return (
     <>
       <StatusCard
         icon={FolderCheck}
         title={strings.formatFound(summary.memoryCount)}
-        message={hasChanges ? strings.formatFoundImages(summary.imageCount) : unchangedMessage}
+        message={getMessage()}
       >
         {hasDeleted && (
           <View>

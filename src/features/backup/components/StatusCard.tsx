@@ -27,7 +27,7 @@ export function StatusCard({ icon, title, message, children }: StatusCardProps):
     <Card size="large" style={styles.card}>
       {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <FannedCards icon={icon} />}
       <View style={styles.texts}>
-        <AppText role="heading" variant="title" align="center">
+        <AppText role="heading" variant="title" align="center" style={styles.title}>
           {title}
         </AppText>
         <AppText color="textSecondary" align="center">
@@ -40,7 +40,14 @@ export function StatusCard({ icon, title, message, children }: StatusCardProps):
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xl, marginBottom: spacing.xs },
+  card: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.xl,
+    marginTop: spacing.xxs,
+    marginBottom: spacing.xs,
+  },
   texts: { width: '100%', maxWidth: 400, gap: spacing.xxs },
+  title: { marginHorizontal: -spacing.xs },
   controls: { width: '100%', maxWidth: 400, gap: spacing.xs },
 });

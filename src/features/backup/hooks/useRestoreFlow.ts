@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { useSyncEngine } from '@/features/sync';
+import { useToast } from '@/shared/hooks/useToast';
+import { restoreStrings } from '@/shared/strings/restore';
 
 import { useBackupContext } from '../BackupContext';
 import type { TaskState } from '../services/createTask';
@@ -23,6 +25,7 @@ export interface RestoreFlow {
 export function useRestoreFlow(): RestoreFlow {
   const { services, previewTask, restoreTask } = useBackupContext();
   const syncEngine = useSyncEngine();
+  const { showToast } = useToast();
   const preview = useTaskState(previewTask);
   const restore = useTaskState(restoreTask);
   const [includeDeleted, setIncludeDeleted] = useState(false);
@@ -44,6 +47,7 @@ export function useRestoreFlow(): RestoreFlow {
   function cancelTasks(): void {
     previewTask.cancel();
     restoreTask.cancel();
+    if (restore.status === 'running') showToast(restoreStrings.stopped);
     // The counts of the preview no longer hold once a part has been restored.
     previewTask.reset();
   }

@@ -16,6 +16,17 @@ interface AutomaticBackup {
   stop(): void;
 }
 
+/** Returns text that changes with every record, and with every original that sync downloads. */
+async function describeInput(services: ServicesWithBackup): Promise<string> {
+  const revision = await getArchiveRevision(services.database);
+  return `${revision}/${(await listMissingOriginals(services)).length}`;
+}
+
+// The next change tries again, and until then Settings counts the memories that have changed.
+function reportFailure(error: unknown): void {
+  console.warn('Cannot tell whether an automatic backup is due', error);
+}
+
 /** Keeps the remembered backup up to date, once the archive has been unchanged for a while. */
 export function startAutomaticBackup(
   services: ServicesWithBackup,
@@ -24,6 +35,10 @@ export function startAutomaticBackup(
 ): AutomaticBackup {
   // A failed or cancelled backup is not repeated until its input has changed.
   let attemptedInput: string | null = null;
+  const unsubscribeFromTask = task.state.subscribe(({ status }, previous) => {
+    if (status !== 'running' || previous.status === 'running') return;
+    describeInput(services).then((input) => (attemptedInput = input), reportFailure);
+  });
 
   async function backUpIfDue(): Promise<void> {
     const { rootUri, isAutomatic, isCatalogStale, archiveRevision } = await getBackupState(
@@ -33,20 +48,18 @@ export function startAutomaticBackup(
     const revision = await getArchiveRevision(services.database);
     if (revision === archiveRevision && !isCatalogStale) return;
 
-    const input = `${revision}/${(await listMissingOriginals(services)).length}`;
+    const input = await describeInput(services);
     if (input === attemptedInput || task.state.getState().status === 'running') return;
-    attemptedInput = input;
     await task.run((options) =>
       backUpArchive(services, { rootUri }, { ...options, scope: 'changed' }),
     );
+    // Only a problem is news to the user.
+    const outcome = task.state.getState();
+    if (outcome.status === 'finished' && outcome.result.completedAt !== null) task.reset();
   }
 
-  const scheduleBackup = debounce(() => {
-    backUpIfDue().catch((error: unknown) =>
-      console.warn('Cannot start an automatic backup', error),
-    );
-  }, quietPeriodMs);
-  const unsubscribe = services.archiveChanges.subscribe(scheduleBackup);
+  const scheduleBackup = debounce(() => void backUpIfDue().catch(reportFailure), quietPeriodMs);
+  const unsubscribeFromArchive = services.archiveChanges.subscribe(scheduleBackup);
   scheduleBackup();
 
   return {
@@ -55,7 +68,8 @@ export function startAutomaticBackup(
       scheduleBackup();
     },
     stop() {
-      unsubscribe();
+      unsubscribeFromTask();
+      unsubscribeFromArchive();
       scheduleBackup.cancel();
     },
   };

@@ -71,7 +71,7 @@ export function renderIndexPage(entries: IndexEntry[], deletedIds: Set<string>):
   const imageCount = sumBy(shownEntries, ({ images }) => images.length);
   const links = sections.map(({ anchor, heading }) => `<a href="#${anchor}">${heading}</a>`);
 
-  return `${INDEX_SIGNATURE}
+  return `${INDEX_SIGNATURE}<!-- memoryCount: ${entries.length} -->
 <html lang="en-GB">
 <head>
 <meta charset="utf-8">

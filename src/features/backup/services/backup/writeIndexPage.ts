@@ -1,27 +1,10 @@
-import type { ExternalEntry, ExternalStorage } from '../../externalStorage';
 import { INDEX_FILE_NAME } from '../../schema';
 import type { BackupRoot, ServicesWithBackup } from '../../types';
-import { INDEX_SIGNATURE, renderIndexPage } from '../../utils/renderIndexPage';
+import { renderIndexPage } from '../../utils/renderIndexPage';
 import { listIndexEntries } from '../catalog';
 import { addTextFile } from '../directory/addFile';
+import { findIndexPage } from '../directory/indexPage';
 import { listBackupEntries } from '../directory/listEntries';
-import { readHead } from '../directory/readDocuments';
-
-async function findIndexPage(
-  storage: ExternalStorage,
-  root: BackupRoot,
-  files: ExternalEntry[],
-): Promise<ExternalEntry | null> {
-  const candidates = files.filter(
-    ({ name }) => !root.areNamesVisible || /^index(-\d+)?\.html/.test(name),
-  );
-  for (const file of candidates) {
-    const head = await readHead(storage, file);
-    const isInterruptedWrite = head === '' && file.name === INDEX_FILE_NAME;
-    if (head.startsWith(INDEX_SIGNATURE) || isInterruptedWrite) return file;
-  }
-  return null;
-}
 
 /** Replaces index.html with a page of every memory in the backup, those of other devices too. */
 export async function writeIndexPage(

@@ -2,6 +2,7 @@ import { isTombstone } from '@/features/memories/records/isTombstone';
 import { mergeRecords } from '@/features/memories/records/mergeRecords';
 import type { ImageRecord, LabelRecord, MemoryRecord } from '@/features/memories/records/types';
 import { backupStrings } from '@/shared/strings/backup';
+import { commonStrings } from '@/shared/strings/common';
 import { UserFacingError } from '@/shared/utils/errors';
 
 import type { ExternalEntry, ExternalStorage } from '../../externalStorage';
@@ -10,6 +11,7 @@ import { CancelledError, throwIfCancelled } from '../../utils/cancellation';
 import { groupMemoryDocuments } from '../../utils/groupMemoryDocuments';
 import { createCatalogRow, type CatalogRow } from '../catalog';
 import { findRoots } from '../directory/findRoots';
+import { readIndexedMemoryCount } from '../directory/indexPage';
 import { readDocuments } from '../directory/readDocuments';
 import { walkBackup, type VisitedDirectory } from '../directory/walkBackup';
 
@@ -77,6 +79,20 @@ async function addDirectory(
   }
 }
 
+/** A partly copied backup can lack whole directories, which no remaining document mentions. */
+async function findMissingDirectories(
+  storage: ExternalStorage,
+  roots: BackupRoot[],
+  { memories, problems }: BackupContents,
+): Promise<Problem[]> {
+  const indexedCounts = await Promise.all(
+    roots.map((root) => readIndexedMemoryCount(storage, root)),
+  );
+  const missingCount = Math.max(...indexedCounts) - memories.size - problems.length;
+  if (missingCount <= 0) return [];
+  return [{ name: commonStrings.formatMemoryCount(missingCount), reason: 'missingDirectories' }];
+}
+
 async function readContents(
   storage: ExternalStorage,
   directory: ExternalEntry,
@@ -104,6 +120,7 @@ async function readContents(
       },
     });
   }
+  contents.problems.push(...(await findMissingDirectories(storage, roots, contents)));
   return contents;
 }
 
