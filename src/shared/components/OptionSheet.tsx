@@ -6,7 +6,7 @@ import type { LabeledAction } from './LabeledAction';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-export interface SheetOption extends LabeledAction {
+interface SheetOption extends LabeledAction {
   subtitle?: string;
   value?: string;
   icon?: IconComponent;

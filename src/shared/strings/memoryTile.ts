@@ -1,4 +1,5 @@
 export const memoryTileStrings = {
   example: 'Example',
+  loadErrorTitle: 'Your memories didn’t load',
   noPhotos: 'No photos',
 };

@@ -104,7 +104,7 @@ describe('states', () => {
     await addMemory(services, { title: 'Robin card', occasion: 'Holiday' });
     const query = jest.spyOn(services.database, 'query').mockRejectedValue(new Error('I/O error'));
     await renderApp(services);
-    await screen.findByText('Something went wrong');
+    await screen.findByText('Your memories didn’t load');
 
     query.mockRestore();
     await pressButton('Try again');

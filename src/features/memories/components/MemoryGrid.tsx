@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import type { PagedList } from '@/lib/query/usePagedArchiveQuery';
 import { ErrorState } from '@/shared/components/ErrorState';
+import { memoryTileStrings } from '@/shared/strings/memoryTile';
 import { spacing } from '@/shared/theme/tokens';
 
 import type { MemorySummary } from '../types';
@@ -39,7 +40,15 @@ export function MemoryGrid({
   useScrollToTop(listRef);
 
   function renderPlaceholder(): ReactElement {
-    if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
+    if (list.error) {
+      return (
+        <ErrorState
+          title={memoryTileStrings.loadErrorTitle}
+          error={list.error}
+          onRetry={list.retry}
+        />
+      );
+    }
     if (!list.items || list.isPlaceholderData) return <MemoryGridSkeleton layout={layout} />;
     return emptyState;
   }

@@ -13,7 +13,7 @@ import { sizes, spacing } from '@/shared/theme/tokens';
 
 import { useDeleteMemory } from '../hooks/useDeleteMemory';
 import { MemoryActions } from './MemoryActions';
-import { MemoryContent } from './MemoryContent';
+import { MemorySections } from './MemorySections';
 import { MemorySkeleton } from './MemorySkeleton';
 
 interface MemoryDetailProps {
@@ -43,7 +43,11 @@ export function MemoryDetail({
   function renderContent(): ReactNode {
     if (memory)
       return (
-        <MemoryContent memory={memory} width={contentWidth} onDelete={() => deleteMemory(memory)} />
+        <MemorySections
+          memory={memory}
+          width={contentWidth}
+          onDelete={() => deleteMemory(memory)}
+        />
       );
     if (error) return <ErrorState title={strings.loadErrorTitle} error={error} onRetry={refetch} />;
     if (isPending || isDeleting) return <MemorySkeleton width={contentWidth} />;

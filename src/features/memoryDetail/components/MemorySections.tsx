@@ -17,13 +17,13 @@ import { MemoryHeading } from './MemoryHeading';
 
 const PEOPLE_LABEL_WIDTH = 56;
 
-interface MemoryContentProps {
+interface MemorySectionsProps {
   memory: Memory;
   width: number;
   onDelete: () => void;
 }
 
-export function MemoryContent({ memory, width, onDelete }: MemoryContentProps): ReactNode {
+export function MemorySections({ memory, width, onDelete }: MemorySectionsProps): ReactNode {
   const { id, images, senders, recipients, notes, tags } = memory;
 
   return (
