@@ -10,7 +10,7 @@ const NAME_SEPARATOR_PATTERN = /[,&+;]|\s(?:and|y|et|und)\s/i;
 /** Kisses, hugs and a child's age, which follow a signature. */
 const IGNORED_TERM_PATTERN = /^([xo]*x[xo]*|aged?|\d+)$/;
 
-export interface IndexedPerson {
+interface IndexedPerson {
   name: string;
   terms: string[];
 }
