@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { FileStorage, StoredPath } from '@/lib/services/fileStorage';
 
 import {
@@ -32,6 +34,14 @@ export const opfsFileStorage: FileStorage = {
   async listEntryNames(directory) {
     const entries = await defaultIfMissing(listEntries(directory), []);
     return entries.map(({ name }) => name);
+  },
+
+  async getDirectoryInfo(directory) {
+    const fileNames = await opfsFileStorage.listEntryNames(directory);
+    const byteCounts = await Promise.all(
+      fileNames.map((name) => opfsFileStorage.getByteCount(`${directory}/${name}`)),
+    );
+    return { fileNames, byteCount: sumBy(byteCounts, (byteCount) => byteCount ?? 0) };
   },
 
   async readBytes(path, maxByteCount) {

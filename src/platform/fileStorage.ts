@@ -2,9 +2,13 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStorage, StoredPath } from '@/lib/services/fileStorage';
 
-function resolveSegments(path: StoredPath): [Directory, ...string[]] {
+// Each read of these getters constructs a Directory, which parses a URL in JavaScript.
+const CACHE_URI = Paths.cache.uri;
+const DOCUMENT_URI = Paths.document.uri;
+
+function resolveSegments(path: StoredPath): string[] {
   const [rootName, ...segments] = path.split('/');
-  return [rootName === 'cache' ? Paths.cache : Paths.document, ...segments];
+  return [rootName === 'cache' ? CACHE_URI : DOCUMENT_URI, ...segments];
 }
 
 export function getStoredFile(path: StoredPath): File {
@@ -46,6 +50,12 @@ export const fileStorage: FileStorage = {
   async listEntryNames(path) {
     const directory = new Directory(...resolveSegments(path));
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
+  // Unlike list(), info() constructs no File for each entry.
+  async getDirectoryInfo(path) {
+    const { files, size } = new Directory(...resolveSegments(path)).info();
+    return { fileNames: files ?? [], byteCount: size ?? 0 };
   },
 
   async readBytes(path, maxByteCount) {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
@@ -15,17 +16,28 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
     return resolvePath(path);
   }
 
+  function getByteCount(path: string): number | null {
+    return statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null;
+  }
+
+  async function listEntryNames(path: string): Promise<string[]> {
+    return existsSync(resolvePath(path)) ? fs.readdir(resolvePath(path)) : [];
+  }
+
   return {
     getUri: async (path) => pathToFileURL(resolvePath(path)).href,
-    getByteCount: async (path) =>
-      statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null,
+    getByteCount: async (path) => getByteCount(path),
     getMd5: async (path) =>
       createHash('md5')
         .update(await fs.readFile(resolvePath(path)))
         .digest('hex'),
     getFreeByteCount: () => fs.statfs(rootDirectory).then(({ bavail, bsize }) => bavail * bsize),
-    listEntryNames: async (path) =>
-      existsSync(resolvePath(path)) ? fs.readdir(resolvePath(path)) : [],
+    listEntryNames,
+    async getDirectoryInfo(path) {
+      const fileNames = await listEntryNames(path);
+      const byteCount = sumBy(fileNames, (name) => getByteCount(`${path}/${name}`) ?? 0);
+      return { fileNames, byteCount };
+    },
     readBytes: async (path, maxByteCount = Infinity) =>
       new Uint8Array(await buffer(createReadStream(resolvePath(path), { end: maxByteCount - 1 }))),
     writeBytes: async (path, bytes) => fs.writeFile(await prepareDestination(path), bytes),

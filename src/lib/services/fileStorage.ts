@@ -4,6 +4,11 @@
  */
 export type StoredPath = `documents/${string}` | `cache/${string}`;
 
+export interface DirectoryInfo {
+  fileNames: string[];
+  byteCount: number;
+}
+
 /** Writes create missing parent directories, replace an existing file, and are not atomic. */
 export interface FileStorage {
   /** Returns a URI that native libraries can read during this launch. The file must exist. */
@@ -13,8 +18,10 @@ export interface FileStorage {
   /** Returns the lower-case hexadecimal digest. */
   getMd5(path: StoredPath): Promise<string>;
   getFreeByteCount(): Promise<number>;
-  /** Lists the names of files and subdirectories. A missing directory is empty. */
+  /** Lists files and subdirectories, at a high cost for each entry. A missing directory is empty. */
   listEntryNames(directory: StoredPath): Promise<string[]>;
+  /** Reads a directory that holds only files, in one native call. A missing directory is empty. */
+  getDirectoryInfo(directory: StoredPath): Promise<DirectoryInfo>;
   /** Reads the whole file, or its first `maxByteCount` bytes. */
   readBytes(path: StoredPath, maxByteCount?: number): Promise<Uint8Array>;
   writeBytes(path: StoredPath, bytes: Uint8Array): Promise<void>;

@@ -21,9 +21,7 @@ async function measureShardedDirectory(
 ): Promise<number> {
   let byteCount = 0;
   for (const shard of await files.listEntryNames(directory)) {
-    for (const name of await files.listEntryNames(`${directory}/${shard}`)) {
-      byteCount += (await files.getByteCount(`${directory}/${shard}/${name}`)) ?? 0;
-    }
+    byteCount += (await files.getDirectoryInfo(`${directory}/${shard}`)).byteCount;
     // The native calls are synchronous, so the screen gets a turn after each shard.
     await delay(0, { signal });
   }
