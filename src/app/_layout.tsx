@@ -9,6 +9,9 @@ export { RecoveryScreen as ErrorBoundary } from '@/features/startup';
 /** A screen that a link opens has the tabs under it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+// From iOS 26 a swipe anywhere goes back, which would take over the swipe to the previous image.
+const IMAGE_SCREEN_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false } as const;
+
 export default function RootLayout(): ReactNode {
   return (
     <InterfaceProviders>
@@ -23,8 +26,8 @@ export default function RootLayout(): ReactNode {
               contentStyle: { backgroundColor: 'transparent' },
             }}
           />
-          <Stack.Screen name="viewer" options={{ animation: 'fade' }} />
-          <Stack.Screen name="montage" options={{ animation: 'fade' }} />
+          <Stack.Screen name="viewer" options={IMAGE_SCREEN_OPTIONS} />
+          <Stack.Screen name="montage" options={IMAGE_SCREEN_OPTIONS} />
         </Stack>
       </RecognitionProvider>
     </InterfaceProviders>
