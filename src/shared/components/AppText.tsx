@@ -26,11 +26,15 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  // iOS does not shrink lineHeight with the font. If rounding makes the frame shorter than one line,
+  // no size fits and the text is drawn at 4 points.
+  const { lineHeight, ...font } = textStyles[variant];
+  const lineStyle = !textProps.adjustsFontSizeToFit && { lineHeight };
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
-      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[font, lineStyle, { color: colors[color], textAlign: align }, style]}
     />
   );
 }
