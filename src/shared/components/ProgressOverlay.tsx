@@ -36,7 +36,7 @@ export function ProgressOverlay({
   useAnnouncement(title);
 
   return (
-    <View role="dialog" aria-modal style={[StyleSheet.absoluteFill, styles.backdrop]}>
+    <View role="dialog" accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <Card size="large" style={styles.card}>
         <AppText variant="title" align="center">
           {title}

@@ -16,7 +16,8 @@ export function Toggle({ label, value, onValueChange, disabled }: ToggleProps): 
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Only View, Text, TextInput and Pressable translate aria-label for the platform.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onValueChange}
       disabled={disabled}

@@ -46,7 +46,7 @@ export function MontageSpeedSheet({
           onPress={() => onChange(seconds - 1)}
         />
         <Slider
-          aria-label={montageStrings.speed}
+          accessibilityLabel={montageStrings.speed}
           value={seconds}
           minimumValue={MIN_MONTAGE_SECONDS}
           maximumValue={MAX_MONTAGE_SECONDS}
