@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  // With flexShrink too, Yoga would ignore flexBasis and the action would never wrap.
+  texts: { flexGrow: 1, flexBasis: 170, maxWidth: '100%' },
   action: { marginVertical: -spacing.xs },
 });

@@ -33,7 +33,8 @@ export function StepTabs({ selectedRole, capturedRoles, onSelect }: StepTabsProp
             onPress={() => onSelect(role)}
             style={styles.tab}
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            {/* Android loses the radius of a flattened view that later gains a background. */}
+            <View collapsable={false} style={[styles.pill, isSelected && styles.selectedPill]}>
               {capturedRoles.includes(role) && !isSelected && (
                 <Icon icon={Check} size={13} color={color} />
               )}

@@ -17,6 +17,7 @@ import { spacing } from '@/shared/theme/tokens';
 import type { Playback } from '../hooks/usePlayback';
 
 const PLAY_BUTTON_SIZE = 60;
+const SIDE_WIDTH = 116;
 
 interface MontageControlsProps {
   playback: Playback;
@@ -90,10 +91,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: '3%',
   },
-  leading: { flex: 1, alignItems: 'flex-end' },
+  // An equal flexBasis centres the play button. Yoga would add a minWidth to one side's share.
+  leading: { flexGrow: 1, flexShrink: 1, flexBasis: SIDE_WIDTH, alignItems: 'flex-end' },
   trailing: {
-    flex: 1,
-    minWidth: 116,
+    flexGrow: 1,
+    flexBasis: SIDE_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
