@@ -9,6 +9,12 @@ import type { Size } from '@/lib/services/imageCodec';
 import type { Slide } from '../services/listSlides';
 
 const CROSS_FADE_MS = 700;
+// Without enforceEarlyResizing, iOS caches each slide at full size and scales it on the main thread.
+const SLIDE_PROPS = {
+  contentFit: 'contain',
+  cachePolicy: 'memory',
+  enforceEarlyResizing: true,
+} as const;
 
 interface SlideImageProps {
   slide: Slide;
@@ -45,8 +51,7 @@ export function SlideImage({
       accessible
       accessibilityLabel={memory.title}
       source={{ uri }}
-      contentFit="contain"
-      cachePolicy="memory"
+      {...SLIDE_PROPS}
       transition={CROSS_FADE_MS}
       onLoad={onVisible}
       onError={() => setUnreadableImageId(image.id)}
@@ -58,7 +63,7 @@ export function SlideImage({
 /** Renders and decodes the next image out of sight, at the size at which it will be shown. */
 export function PreloadedImage({ image }: { image: SavedImage }): ReactNode {
   const { data: uri } = useImageUri(image, 'rendered');
-  return <Image source={uri} contentFit="contain" cachePolicy="memory" style={styles.preloaded} />;
+  return <Image source={uri} {...SLIDE_PROPS} style={styles.preloaded} />;
 }
 
 /** Tints the screen with the colours of the current image. */
