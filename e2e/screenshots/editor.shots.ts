@@ -1,5 +1,6 @@
-import { expect, getButton, openApp, pressAlertButton, test } from '../support/app';
+import { expect, getButton, openApp, pickPhotos, pressAlertButton, test } from '../support/app';
 import { addNames, openDetailsForm } from '../support/editor';
+import { CARD_PHOTOS } from '../support/imageEditor';
 import { saveScreenshots } from '../support/saveScreenshots';
 
 test('source sheet, Details form, pickers and draft notice', async ({ page }) => {
@@ -61,6 +62,17 @@ test('photo access', async ({ page }) => {
   await getButton(page, 'Photo library').click();
   for (const name of ['Photo 4', 'Photo 5']) await page.getByRole('checkbox', { name }).click();
   await saveScreenshots(page, 'editor-photos-limited');
+});
+
+test('import progress', async ({ page }) => {
+  await openApp(page, '/add');
+  // A file move that never ends holds the import at its first photo.
+  await page.evaluate(() => {
+    FileSystemFileHandle.prototype.move = () => new Promise(() => {});
+  });
+  await pickPhotos(page, getButton(page, 'Photo library'), CARD_PHOTOS);
+  await expect(page.getByText('Photo 1 of 3')).toBeVisible();
+  await saveScreenshots(page, 'editor-import-progress');
 });
 
 test('bulk edit and Edit', async ({ page }) => {

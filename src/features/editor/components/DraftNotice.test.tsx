@@ -15,6 +15,7 @@ let services;
 
 beforeEach(async () => {
   services = await createTestServices();
+  await services.settings.saveState({ exampleOffered: true });
 });
 
 describe('DraftNotice', () => {

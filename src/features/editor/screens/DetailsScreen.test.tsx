@@ -7,6 +7,7 @@ import { createTestServices } from '@test/createTestServices';
 import { createSavedMemory } from '@test/editor/draftFixtures';
 import { renderDetailsForm, typeText } from '@test/editor/renderDetailsForm';
 import { pressButton } from '@test/renderApp';
+import { setWindow } from '@test/setWindow';
 
 let services;
 
@@ -40,6 +41,16 @@ describe('Details form', () => {
 
     await act(async () => router.back());
 
+    expect(screen).toHavePathname('/');
+  });
+
+  it('opens the saved memory beside Gallery on a tablet', async () => {
+    setWindow({ width: 1180, height: 820 });
+    await renderDetailsForm(services);
+
+    await pressButton('Save memory');
+
+    expect(await screen.findByRole('heading', { name: 'Garden card' })).toBeOnTheScreen();
     expect(screen).toHavePathname('/');
   });
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/shared/components/Button';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Notice } from '@/shared/components/Notice';
+import { PillButton } from '@/shared/components/PillButton';
 import { Screen } from '@/shared/components/Screen';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { editorStrings } from '@/shared/strings/editor';
@@ -15,6 +16,7 @@ import { FormLayout } from '../components/details/FormLayout';
 import { DraftGuard } from '../components/DraftGuard';
 import { PhotoProgressOverlay } from '../components/PhotoProgressOverlay';
 import { useDetailsForm } from '../hooks/useDetailsForm';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useLeaveDraft } from '../hooks/useLeaveDraft';
 import { useSaveDraft } from '../hooks/useSaveDraft';
 import type { Draft } from '../types';
@@ -27,7 +29,9 @@ export function DetailsScreen({ draftId }: { draftId: string }): ReactNode {
 
 function DetailsForm({ draft }: { draft: Draft }): ReactNode {
   const router = useRouter();
+  const isShortWindow = useIsShortWindow();
   const isEdit = draft.before !== null;
+  const saveLabel = isEdit ? strings.saveChanges : strings.saveNew;
   const { isSaving, progress, saveError, startSave } = useSaveDraft(draft);
   const { errors, storageError, titleRef, notesRef, changeDetails, submitForm } = useDetailsForm(
     draft,
@@ -43,7 +47,9 @@ function DetailsForm({ draft }: { draft: Draft }): ReactNode {
       overlay={isSaving && <PhotoProgressOverlay title={strings.saving} progress={progress} />}
     >
       <Stack.Screen options={{ gestureEnabled: !isSaving }} />
-      <NavigationBar title={isEdit ? strings.editTitle : strings.newTitle} />
+      <NavigationBar title={isEdit ? strings.editTitle : strings.newTitle}>
+        {isShortWindow && <PillButton label={saveLabel} onPress={submitForm} />}
+      </NavigationBar>
       <FormLayout
         footer={
           <>
@@ -51,7 +57,7 @@ function DetailsForm({ draft }: { draft: Draft }): ReactNode {
             {!saveError && storageError !== null && (
               <FailureNotice error={storageError} message={strings.draftNotStored} />
             )}
-            <Button label={isEdit ? strings.saveChanges : strings.saveNew} onPress={submitForm} />
+            {!isShortWindow && <Button label={saveLabel} onPress={submitForm} />}
           </>
         }
       >

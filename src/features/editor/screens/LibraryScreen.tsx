@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Stack, useRouter } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_IMAGE_COUNT } from '@/features/memories/schema';
 import { showMessage } from '@/lib/services/alerts';
@@ -64,14 +65,22 @@ function LibraryImport({ draft }: { draft: Draft }): ReactNode {
           message={memoryStrings.tooManyImages(MAX_IMAGE_COUNT)}
         />
       ) : (
-        <PhotoChooser
-          selectionLimit={selectionLimit}
-          draftId={draft.id}
-          onChoose={importPhotos}
-          onCancel={goBack}
-          onUseCamera={() => router.replace(`/draft/${draft.id}/capture`)}
-        />
+        <View style={[styles.chooser, photoImport.isPending && styles.hidden]}>
+          <PhotoChooser
+            selectionLimit={selectionLimit}
+            draftId={draft.id}
+            onChoose={importPhotos}
+            onCancel={goBack}
+            onUseCamera={() => router.replace(`/draft/${draft.id}/capture`)}
+          />
+        </View>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chooser: { flex: 1 },
+  // The chooser stays mounted during an import, because mounting it opens the system picker.
+  hidden: { opacity: 0 },
+});

@@ -7,12 +7,14 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
 import { FieldError } from '@/shared/components/FieldError';
+import { PillButton } from '@/shared/components/PillButton';
 import { SegmentedTabs } from '@/shared/components/SegmentedTabs';
 import { Sheet } from '@/shared/components/Sheet';
 import { commonStrings } from '@/shared/strings/common';
 import { pickerStrings } from '@/shared/strings/pickers';
 import { spacing } from '@/shared/theme/tokens';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useToday } from '../../hooks/useToday';
 import {
   createPickerState,
@@ -45,33 +47,25 @@ export function DatePickerSheet({
   onCancel,
 }: DatePickerSheetProps): ReactNode {
   const today = useToday();
+  const isShortWindow = useIsShortWindow();
   const [editedState, setEditedState] = useState<DatePickerState | null>(null);
   const state = editedState ?? createPickerState(date, today);
   const pickedDate = getPickedDate(state);
   const error = validateDetails({ memoryDate: pickedDate }, today).memoryDate;
 
+  const doneAction = {
+    label: commonStrings.done,
+    disabled: pickedDate === null || error !== undefined,
+    onPress: () => onDone(pickedDate),
+  };
+  const clearAction = { label: strings.unknown, onPress: () => onDone(null) };
+
   const footer = (
     <>
-      {error === undefined ? (
-        <AppText variant="caption" color="textSecondary" align="center" style={styles.summary}>
-          {pickedDate === null ? strings.hint : formatMemoryDate(pickedDate, 'long')}
-        </AppText>
-      ) : (
-        <FieldError message={error} />
-      )}
+      <DateSummary date={pickedDate} error={error} />
       <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          label={strings.unknown}
-          onPress={() => onDone(null)}
-          style={styles.button}
-        />
-        <Button
-          label={commonStrings.done}
-          disabled={pickedDate === null || error !== undefined}
-          onPress={() => onDone(pickedDate)}
-          style={styles.button}
-        />
+        <Button variant="secondary" {...clearAction} style={styles.button} />
+        {!isShortWindow && <Button {...doneAction} style={styles.button} />}
       </View>
     </>
   );
@@ -80,8 +74,13 @@ export function DatePickerSheet({
     <Sheet
       visible={visible}
       title={strings.title}
-      action={<Chip label={strings.today} onPress={() => onDone(today)} />}
-      footer={footer}
+      action={
+        <>
+          <Chip label={strings.today} onPress={() => onDone(today)} />
+          {isShortWindow && <PillButton {...doneAction} />}
+        </>
+      }
+      footer={!isShortWindow && footer}
       onClose={onCancel}
       onDismissed={() => setEditedState(null)}
     >
@@ -96,13 +95,24 @@ export function DatePickerSheet({
         today={today}
         onSelect={(cellDate) => setEditedState(selectCell(state, cellDate))}
       />
+      {isShortWindow && <View style={styles.inlineFooter}>{footer}</View>}
     </Sheet>
+  );
+}
+
+function DateSummary({ date, error }: { date: string | null; error?: string }): ReactNode {
+  if (error !== undefined) return <FieldError message={error} />;
+  return (
+    <AppText variant="caption" color="textSecondary" align="center" style={styles.summary}>
+      {date === null ? strings.hint : formatMemoryDate(date, 'long')}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
   // Matches the height of FieldError, so that the grid does not move when one replaces the other.
   summary: { paddingTop: 2 },
+  inlineFooter: { gap: spacing.xs, paddingTop: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.xs },
   button: { flex: 1 },
 });

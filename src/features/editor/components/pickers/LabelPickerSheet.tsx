@@ -10,6 +10,7 @@ import { commonStrings } from '@/shared/strings/common';
 import { pickerStrings } from '@/shared/strings/pickers';
 import { spacing } from '@/shared/theme/tokens';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useLabelSelection } from '../../hooks/useLabelSelection';
 import type { LabelField } from '../../types';
 import { findName, LABEL_KINDS, removeName } from '../../utils/labelSelection';
@@ -39,6 +40,7 @@ export function LabelPickerSheet({
   const kind = LABEL_KINDS[field];
   const selection = useLabelSelection(kind, names);
   const { selectedNames, completedNames, typedName, nameError } = selection;
+  const isShortWindow = useIsShortWindow();
   const isSingleChoice = kind === 'occasion';
 
   function selectNames(nextNames: string[]): void {
@@ -78,7 +80,7 @@ export function LabelPickerSheet({
         placeholder={pickerStrings.kinds[kind].search}
         value={selection.filterText}
         error={nameError}
-        autoFocus={!isSingleChoice}
+        autoFocus={!isSingleChoice && !isShortWindow}
         autoCapitalize={AUTO_CAPITALIZE[kind]}
         enterKeyHint="done"
         submitBehavior="submit"
