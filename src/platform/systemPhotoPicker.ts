@@ -3,8 +3,12 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { PhotoLibrary, PickedPhoto } from '@/lib/services/photoLibrary';
+
+// Android throws when selectionLimit exceeds MediaStore.getPickImagesMaxLimit().
+const MAX_SELECTION_LIMIT = Platform.OS === 'android' ? 100 : Infinity;
 
 function listPickedPhotos({ assets }: ImagePickerResult): PickedPhoto[] {
   return (assets ?? []).map(({ uri, fileName }) => ({
@@ -23,7 +27,7 @@ export const systemPhotoPicker: PhotoLibrary = {
     const result = await launchImageLibraryAsync({
       mediaTypes: ['images'],
       allowsMultipleSelection: true,
-      selectionLimit,
+      selectionLimit: Math.min(selectionLimit, MAX_SELECTION_LIMIT),
       orderedSelection: true,
       // Quality 1 copies the original bytes instead of encoding them again.
       quality: 1,
