@@ -76,3 +76,12 @@ test('reorders images by dragging a thumbnail', async ({ page }) => {
     'front',
   ]);
 });
+
+test('selects a thumbnail that is held and released in place', async ({ page }) => {
+  await openImageEditor(page, CARD_PHOTOS.slice(0, 2));
+  const thumbnail = getButton(page, 'Extra, image 2 of 2');
+
+  await dragBy(thumbnail, 0, 0, 700);
+
+  await expect(thumbnail).toHaveAttribute('aria-selected', 'true');
+});

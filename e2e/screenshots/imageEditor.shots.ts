@@ -69,8 +69,10 @@ test('twenty images, a loading preview and a failed one', async ({ page }) => {
   await saveScreenshots(page, 'imageEditor-limit');
   await pressAlertButton(page, 'OK');
 
-  // The browser's codec encodes through toBlob, so this leaves the next preview loading.
-  await page.evaluate(() => (HTMLCanvasElement.prototype.toBlob = () => {}));
+  // A render starts by checking the free space, so this leaves the next preview loading.
+  await page.evaluate(() => {
+    navigator.storage.estimate = () => new Promise(() => {});
+  });
   await getButton(page, 'Extra, image 10 of 20').click();
   await saveScreenshots(page, 'imageEditor-loading');
 

@@ -78,7 +78,11 @@ export function SortableStrip({
         autoScrollMaxOverscroll={spacing.md}
         overDrag="none"
         onDragStart={playLightHaptic}
-        onDragEnd={({ data }) => onReorder(data.map((image) => image.id))}
+        onDragEnd={({ data, toIndex }) => {
+          // A slow tap starts a drag, and must still select the image.
+          onSelect(data[toIndex].id);
+          onReorder(data.map((image) => image.id));
+        }}
       />
     </Animated.ScrollView>
   );
