@@ -73,7 +73,8 @@ export function AdjustmentRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.page },
   inlineRow: { flexDirection: 'row', alignItems: 'center' },
-  control: { flexGrow: 1, flexDirection: 'row' },
+  // Yoga measures a row with a flexible child at the full width, so it must shrink beside the label.
+  control: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   resetButton: { justifyContent: 'center' },
   value: { fontVariant: ['tabular-nums'] },
 });
