@@ -43,6 +43,8 @@ export function ImageLayer({
       // A disk cache would keep copies of a deleted memory.
       cachePolicy="memory"
       allowDownscaling={!isZoomable}
+      // iOS otherwise caches the full-size bitmap and scales it on the main thread.
+      enforceEarlyResizing={resolution === 'rendered' && !isZoomable}
       transition={durationsMs.short}
       accessible={accessibilityLabel !== undefined}
       accessibilityLabel={accessibilityLabel ?? ''}
