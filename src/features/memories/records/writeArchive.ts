@@ -4,6 +4,7 @@ import type { Services } from '@/lib/services/types';
 
 import type { ObsoleteFiles } from '../tables/imageRows';
 import { storeRecords } from '../tables/storeRecords';
+import { isTombstone } from './isTombstone';
 import { purgeDeletedFiles } from './purgeDeletedFiles';
 import type { ArchiveRecord, RecordChange, StoredRecord } from './types';
 
@@ -25,6 +26,16 @@ async function deleteObsoleteFiles(services: Services, writes: ObsoleteFiles[]):
   if (writes.some((write) => write.hasDeletedImages)) await purgeDeletedFiles(services);
 }
 
+/** Until a checkpoint, the database file and its write-ahead log keep the pages of deleted text. */
+async function eraseDeletedPages({ database }: Services): Promise<void> {
+  await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+// The write has succeeded. Orphan removal and the next checkpoint finish the clean-up.
+function reportCleanUpFailure(error: unknown): void {
+  console.warn('Clean-up after a committed write failed', error);
+}
+
 /**
  * Runs `work` in one transaction. If it changed anything, emits one change event after the commit
  * and then deletes the files that it made obsolete.
@@ -36,6 +47,7 @@ export async function writeArchive<Result>(
   const writes: ObsoleteFiles[] = [];
   const writtenIds = new Set<string>();
   let hasLocalChange = false;
+  let hasDeletion = false;
   const result = await services.database.runTransaction((transaction) =>
     work({
       transaction,
@@ -45,6 +57,7 @@ export async function writeArchive<Result>(
       async writeChanges(changes) {
         if (changes.length > 0) writes.push(await storeRecords(transaction, changes));
         for (const { record } of changes) writtenIds.add(record.id);
+        hasDeletion ||= changes.some(({ record }) => isTombstone(record));
       },
       markChanged() {
         hasLocalChange = true;
@@ -53,10 +66,8 @@ export async function writeArchive<Result>(
   );
   if (hasLocalChange || writes.length > 0) services.archiveChanges.emit();
 
-  // The write has succeeded, and orphan removal deletes any remaining file at the next launch.
-  await deleteObsoleteFiles(services, writes).catch((error: unknown) =>
-    console.warn('Deleting obsolete files failed', error),
-  );
+  await deleteObsoleteFiles(services, writes).catch(reportCleanUpFailure);
+  if (hasDeletion) await eraseDeletedPages(services).catch(reportCleanUpFailure);
   return result;
 }
 

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import {
   addMemory,
   listLabelCounts,
@@ -59,6 +62,17 @@ it('leaves a tombstone without content, also while sync is off', async () => {
     id,
     deletedAt: expect.any(Number),
   });
+});
+
+it('leaves no text in the database file or its write-ahead log', async () => {
+  const secretId = await addMemory(services, { notes: 'A confidential note' });
+
+  await deleteMemories(services, [secretId]);
+
+  const leakingNames = ['archive.db', 'archive.db-wal'].filter((name) =>
+    readFileSync(join(services.rootDirectory, name)).includes('confidential'),
+  );
+  expect(leakingNames).toEqual([]);
 });
 
 it('purges the files at once when the memory was never pushed', async () => {
