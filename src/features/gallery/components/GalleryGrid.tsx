@@ -6,6 +6,7 @@ import { useSplitView } from '@/features/memoryDetail';
 import { ADD_BUTTON_CLEARANCE, AddButton, useScrollActivity } from '@/features/navigation';
 import { playLightHaptic } from '@/shared/utils/haptics';
 
+import { useDeselectHidden } from '../hooks/useDeselectHidden';
 import { useGalleryFilter } from '../hooks/useGalleryFilter';
 import { useRefetchArchive } from '../hooks/useRefetchArchive';
 import type { Selection } from '../hooks/useSelection';
@@ -25,6 +26,8 @@ export function GalleryGrid({ selection }: { selection: Selection }): ReactNode 
   const hasMemories = Boolean(list.items?.length);
   const isLoading = list.isPlaceholderData || (!list.items && !list.error);
   const hasFilters = hasMemories || isLoading || !isEqual(filter.query, {});
+
+  useDeselectHidden(selection, filter.query);
 
   function handleLongPress(memoryId: string): void {
     playLightHaptic();

@@ -17,6 +17,8 @@ export interface Selection {
   toggleMemory: (memoryId: string) => void;
   /** Selects every match of `query`, including the pages that have not loaded. */
   selectAll: (query: MemoryQuery) => void;
+  /** Deselects the memories that do not match `query`. */
+  keepMatches: (query: MemoryQuery) => void;
   clearSelection: () => void;
 }
 
@@ -24,10 +26,22 @@ export function useSelection(): Selection {
   const services = useServices();
   const isFocused = useIsFocused();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  // reset discards the result of a pending read, which would select memories of an earlier filter.
-  const { mutate: readIds, reset: discardPendingIds } = useMutation({
-    mutationFn: (query: MemoryQuery) => listMemoryIds(services, query),
-  });
+  const mutationFn = (query: MemoryQuery): Promise<string[]> => listMemoryIds(services, query);
+  const selectAllRead = useMutation({ mutationFn });
+  const keepMatchesRead = useMutation({ mutationFn });
+
+  // The result of a pending read would hold the memories of an earlier filter.
+  function discardPendingIds(): void {
+    selectAllRead.reset();
+    keepMatchesRead.reset();
+  }
+
+  function keepMatches(query: MemoryQuery): void {
+    keepMatchesRead.mutate(query, {
+      onSuccess: (matchingIds) =>
+        setSelectedIds((ids) => ids && new Set(matchingIds.filter((id) => ids.has(id)))),
+    });
+  }
 
   function endSelection(): void {
     discardPendingIds();
@@ -46,7 +60,9 @@ export function useSelection(): Selection {
     startSelection: () => setSelectedIds(new Set()),
     endSelection,
     toggleMemory: (memoryId) => setSelectedIds((ids) => new Set(xor([...(ids ?? [])], [memoryId]))),
-    selectAll: (query) => readIds(query, { onSuccess: (ids) => setSelectedIds(new Set(ids)) }),
+    selectAll: (query) =>
+      selectAllRead.mutate(query, { onSuccess: (ids) => setSelectedIds(new Set(ids)) }),
+    keepMatches,
     clearSelection,
   };
 }

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
+import { updateMemories } from '@/features/memories/services/updateMemories';
 import { pressTab, renderGallery } from '@test/gallery/renderGallery';
 import { pressButton } from '@test/renderApp';
 
@@ -54,4 +56,16 @@ it('selects every match of the filter, including pages that have not loaded', as
   await pressButton('Select all');
 
   expect(await screen.findByText('150 selected')).toBeOnTheScreen();
+});
+
+it('deselects a memory that a change removes from the filter', async () => {
+  const services = await renderGallery([{ senders: ['Ana'] }, { senders: [] }]);
+  await pressButton('Needs details');
+  await pressButton('Select');
+  await pressButton('Select all');
+  await screen.findByText('2 selected');
+
+  await updateMemories(services, await listMemoryIds(services, {}), { memoryDate: '1987' });
+
+  expect(await screen.findByText('1 selected')).toBeOnTheScreen();
 });
