@@ -70,6 +70,17 @@ it('clears an unpinned sender after each item', async () => {
   expect(await listBatchTitles()).toEqual(['From Rose', 'Keepsake 3']);
 });
 
+it('keeps a sender that was chosen after the last capture when the process ends', async () => {
+  await openBatchCamera(services);
+  await takePhoto();
+
+  await pressButton('From Rose');
+  await screen.findByRole('button', { name: 'Pin From Rose' });
+
+  const [draft] = listDrafts(await restartServices(services));
+  expect(draft.content.details.senders).toEqual(['Rose']);
+});
+
 describe('after a failed save', () => {
   beforeEach(async () => {
     await openBatchCamera(services);

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
   useBatchDetails,
@@ -16,6 +16,7 @@ import {
   useExclusiveMutate,
   type Draft,
 } from '@/features/editor';
+import { useToast } from '@/shared/hooks/useToast';
 
 export interface BatchCapture {
   details: BatchDetails;
@@ -32,6 +33,7 @@ export interface BatchCapture {
 
 export function useBatchCapture(
   draft: Draft,
+  isBatch: boolean,
   onNextDraft: (draftId: string) => void,
 ): BatchCapture {
   const services = useDraftServices();
@@ -39,6 +41,16 @@ export function useBatchCapture(
   const details = useBatchDetails();
   const saves = useBatchSaves();
   const [hasItems, setHasItems] = useState(false);
+  const { showErrorToast } = useToast();
+  const hasImages = draft.content.images.length > 0;
+
+  // From the first capture on, the draft holds the details, so that they outlive the process.
+  const storeDetails = useEffectEvent(() => {
+    updateDraftDetails(services, draft.id, details.values).catch(showErrorToast);
+  });
+  useEffect(() => {
+    if (isBatch && hasImages) storeDetails();
+  }, [isBatch, hasImages, details.values]);
 
   async function submitDraft(): Promise<void> {
     if (draft.content.images.length === 0) return;

@@ -6,7 +6,6 @@ import {
   addCapturedImage,
   removeDraftImage,
   replaceCapturedImage,
-  updateDraftDetails,
   useDraftServices,
   useLeaveDraft,
   type Draft,
@@ -52,7 +51,7 @@ export function useCaptureSession({
   const [isFirstScreen] = useState(!draft.before && !hasChanges(draft));
   const [isBatch, setIsBatch] = useState(startsAsBatch);
   const step = useCaptureStep(images);
-  const batch = useBatchCapture(draft, (nextDraftId) => {
+  const batch = useBatchCapture(draft, isBatch, (nextDraftId) => {
     onNextDraft(nextDraftId);
     step.selectRole('front');
   });
@@ -61,7 +60,6 @@ export function useCaptureSession({
     if (step.replacedImage)
       await replaceCapturedImage(services, draft.id, step.replacedImage.id, uri);
     else await addCapturedImage(services, draft.id, uri, step.role);
-    if (isBatch) await updateDraftDetails(services, draft.id, batch.details.values);
   }
 
   const camera = useCamera(storeImage, step.advanceStep);
