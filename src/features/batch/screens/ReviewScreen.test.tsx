@@ -76,6 +76,25 @@ it('replaces a retaken image', async () => {
   expect((await readImage()).id).not.toBe(initialImageId);
 });
 
+it('retakes an image again after the first retake could not be saved', async () => {
+  const { id: initialImageId } = await readImage();
+  fakeCamera.takePicture = async () => ({ uri: (await createPhotoUris(1))[0] });
+  await openReview();
+  await pressButton('Retake');
+  const { moveFile } = services.files;
+  services.files.moveFile = (source, path) =>
+    path.includes('/rendered/') ? Promise.reject(new Error('ENOSPC')) : moveFile(source, path);
+  await pressButton('Take photo');
+  await pressAlertButton(services, 'OK');
+  services.files.moveFile = moveFile;
+
+  await pressButton('Retake');
+  await pressButton('Take photo');
+
+  await waitFor(async () => expect((await readImage()).id).not.toBe(initialImageId));
+  expect((await readContent(services, memoryId)).images).toHaveLength(1);
+});
+
 it('offers a backup for memories without a second copy', async () => {
   await openReview();
   await pressButton('Done');

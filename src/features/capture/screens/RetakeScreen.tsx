@@ -6,7 +6,10 @@ import {
   saveDraft,
   startEditDraft,
   useDraftServices,
+  type Draft,
 } from '@/features/editor';
+import { getDraft } from '@/features/editor/services/draftStore';
+import { findImage, listNewImages } from '@/features/editor/utils/draftContent';
 import type { ImageRole } from '@/features/images/types';
 import { AppText } from '@/shared/components/AppText';
 import { ProgressOverlay } from '@/shared/components/ProgressOverlay';
@@ -27,6 +30,12 @@ interface RetakeScreenProps {
   role: ImageRole;
 }
 
+/** After a failed save, the draft holds the earlier retake in place of `imageId`. */
+function getReplacedImageId(draft: Draft, imageId: string, role: ImageRole): string {
+  if (findImage(draft.content.images, imageId)) return imageId;
+  return listNewImages(draft).find((image) => image.role === role)?.id ?? imageId;
+}
+
 /** Replaces one image of a saved memory with one capture. */
 export function RetakeScreen({ memoryId, imageId, role }: RetakeScreenProps): ReactNode {
   const services = useDraftServices();
@@ -34,7 +43,8 @@ export function RetakeScreen({ memoryId, imageId, role }: RetakeScreenProps): Re
 
   async function replaceImage(uri: string): Promise<void> {
     const draftId = await startEditDraft(services, memoryId);
-    await replaceCapturedImage(services, draftId, imageId, uri);
+    const replacedId = getReplacedImageId(getDraft(services, draftId), imageId, role);
+    await replaceCapturedImage(services, draftId, replacedId, uri);
   }
 
   // After a failed save the new image stays in the edit draft, which Gallery offers to continue.
