@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { addMemory, storeStubImages } from '@test/archiveFixtures';
@@ -32,6 +32,30 @@ it('plays at the default speed of the settings', async () => {
   await playImage('Robin', 2000);
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});
+
+it('plays at a speed that is chosen in the player', async () => {
+  await openMontage();
+  await pressButton(/^Montage speed/);
+  await pressButton('Faster');
+  await pressButton('Done');
+
+  await playImage('Robin', 3000);
+
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});
+
+it('does not advance before the image is visible', async () => {
+  await openMontage();
+  await screen.findByLabelText('Robin');
+  await pressButton('Pause');
+
+  jest.useFakeTimers();
+  fireEvent.press(screen.getByRole('button', { name: 'Play' }));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  jest.useRealTimers();
+
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
 
 it('replays from the first image after the end', async () => {
