@@ -11,7 +11,7 @@ export const searchStrings = {
   nothingMatched: 'Nothing matched',
   textAdvice: {
     title: 'Try another word',
-    message: 'Check the spelling, or type just the start of it.',
+    message: 'Check the spelling, or type just the first few letters.',
   },
   filterAdvice: {
     title: 'Try fewer filters',

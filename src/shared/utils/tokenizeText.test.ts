@@ -23,6 +23,11 @@ it('bounds the term length of a long run without spaces', () => {
   expect(Math.max(...termLengths)).toBe(8);
 });
 
+it('bounds the term length of a long chain of apostrophes', () => {
+  const termLengths = listTerms('a’'.repeat(1000)).map((term) => term.length);
+  expect(Math.max(...termLengths)).toBe(9);
+});
+
 it('returns a repeated query term once', () => {
   expect(getQueryTerms('Love love LOVE')).toEqual(['love']);
 });

@@ -14,15 +14,15 @@ const UNSPACED_SCRIPTS = ['Han', 'Hiragana', 'Katakana', 'Thai', 'Lao', 'Khmer',
 const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPTS.map((name) => `\\p{Script=${name}}`).join('')}ーｰﾞﾟ]`;
 const UNSPACED_RUN = `(?:(?=[\\p{L}\\p{N}])${UNSPACED_CHARACTER}\\p{M}*)+`;
 const LETTER_RUN = `(?:(?!${UNSPACED_CHARACTER})[\\p{L}\\p{N}]\\p{M}*)+`;
-// Apostrophes and soft hyphens do not end a word.
-const GENERAL_WORD = `${LETTER_RUN}(?:['’‘´\`\\u00ad]${LETTER_RUN})*`;
+// Apostrophes and soft hyphens do not end a word. The bound limits the tokens of one word.
+const GENERAL_WORD = `${LETTER_RUN}(?:['’‘´\`\\u00ad]${LETTER_RUN}){0,8}`;
 // A subset of GENERAL_WORD that covers most text, and is several times faster without a JIT.
 const ASCII_WORD = '[a-zA-Z0-9]+(?=[\\s.,!?]|$)';
 
 const WORD_PATTERN = new RegExp(`(${ASCII_WORD})|(${UNSPACED_RUN})|${GENERAL_WORD}`, 'gu');
 
 /** An apostrophe before a word of its own (O'Dea, l'été), and not before an English ending. */
-const ELISION_PATTERN = /['’‘´`ʼ](?!(?:s|t|d|m|ll|re|ve)?$)/gi;
+const ELISION_PATTERN = /['’‘´`](?!(?:s|t|d|m|ll|re|ve)?$)/gi;
 
 /** In code points. It keeps the index of a long run linear in size. */
 const MAX_UNSPACED_TERM_LENGTH = 8;
