@@ -1,4 +1,4 @@
-import { difference, isEqual, range, uniqWith } from 'es-toolkit';
+import { difference, isEqual, uniqWith } from 'es-toolkit';
 
 import { NO_EDITS } from '@/features/images/utils/imageEdits';
 import { getOriginalPath } from '@/features/images/utils/imagePaths';
@@ -11,20 +11,14 @@ import {
   createSavedMemory,
   getDraftImages,
   listImagePaths,
-  relaunchApp,
 } from '@test/editor/draftFixtures';
-import { injectFaults } from '@test/editor/injectFaults';
+import { FAULT_MODES, listFaultOutcomes } from '@test/injectFaults';
 
 import { discardDraft } from './discardDraft';
 import { findDraft } from './draftStore';
 import { removeDraftImage, updateDraftDetails, updateDraftImage } from './editDraft';
 import { saveDraft } from './saveDraft';
 import { startEditDraft } from './startDraft';
-
-const FAULTS = [
-  ['one call fails', (callIndex, faultIndex) => callIndex === faultIndex],
-  ['the process ends', (callIndex, faultIndex) => callIndex >= faultIndex],
-];
 
 function createNewDraft(services) {
   return createDraft(services, 2, { title: 'Garden card', senders: ['Ana'] });
@@ -57,18 +51,13 @@ async function readState(services, draftId) {
   };
 }
 
-/** Runs `operation` once for each of its storage calls, failing there, and relaunches the app. */
-async function listOutcomes(source, draftId, operation, shouldFail) {
-  const faultlessRun = await injectFaults(source, () => false);
-  await operation(faultlessRun.faultyServices, draftId);
-
-  const outcomes = [];
-  for (const faultIndex of range(faultlessRun.getCallCount())) {
-    const run = await injectFaults(source, (callIndex) => shouldFail(callIndex, faultIndex));
-    const [{ status }] = await Promise.allSettled([operation(run.faultyServices, draftId)]);
-    outcomes.push({ status, state: await readState(await relaunchApp(run.services), draftId) });
-  }
-  return outcomes;
+function listOutcomes(source, draftId, operation, faultMode) {
+  return listFaultOutcomes(
+    source,
+    faultMode,
+    (services) => operation(services, draftId),
+    (services) => readState(services, draftId),
+  );
 }
 
 beforeAll(() => {
@@ -90,12 +79,12 @@ describe.each([
     initialState = { ...(await readState(services, draftId)), missingPaths: [], orphanedPaths: [] };
   });
 
-  it.each(FAULTS)(
+  it.each(FAULT_MODES)(
     'is wholly saved or wholly kept when %s at any step of Save',
-    async (_fault, shouldFail) => {
+    async (_fault, faultMode) => {
       const savedState = { ...initialState, saved: initialState.draft, draft: null };
 
-      const outcomes = await listOutcomes(services, draftId, saveDraft, shouldFail);
+      const outcomes = await listOutcomes(services, draftId, saveDraft, faultMode);
 
       expect(uniqWith(outcomes, isEqual)).toEqual([
         { status: 'rejected', state: initialState },
@@ -104,10 +93,10 @@ describe.each([
     },
   );
 
-  it.each(FAULTS)(
+  it.each(FAULT_MODES)(
     'is wholly kept or wholly gone when %s at any step of Discard',
-    async (_fault, shouldFail) => {
-      const outcomes = await listOutcomes(services, draftId, discardDraft, shouldFail);
+    async (_fault, faultMode) => {
+      const outcomes = await listOutcomes(services, draftId, discardDraft, faultMode);
 
       const states = outcomes.map(({ state }) => state);
       expect(uniqWith(states, isEqual)).toEqual([initialState, { ...initialState, draft: null }]);
