@@ -15,6 +15,8 @@ export interface DraftStore extends PersistedStore<DraftState> {
   taskQueues: Map<string, LimitFunction>;
   /** By image id. A detection whose entry has been removed does not apply its result. */
   pendingDetections: Map<string, Promise<void>>;
+  /** The launch recovery, which runs once in a process. */
+  recovery?: Promise<unknown>;
 }
 
 export interface DraftServices extends Services {

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import { readRecords } from '@/features/memories/records/readRecords';
 import { getMemory } from '@/features/memories/services/getMemory';
 import type { Memory } from '@/features/memories/types';
 import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
@@ -19,7 +20,8 @@ function rebaseDraft(draft: Draft, memory: Memory): Draft | null {
 // The deleted memory's id stays a tombstone, so the photos need a new one.
 function detachNewImages(services: DraftServices, draft: Draft): Draft | null {
   const images = listNewImages(draft);
-  if (images.length === 0) return null;
+  // The photos of a committed new memory were deleted with it.
+  if (images.length === 0 || !draft.before) return null;
   return { ...draft, id: services.createId(), before: null, content: { ...draft.content, images } };
 }
 
@@ -32,8 +34,9 @@ export async function reconcileDraft(
   draftId: string,
 ): Promise<Draft | null> {
   const memory = await getMemory(services, draftId);
+  const hasRecord = memory !== null || (await readRecords(services.database, [draftId])).length > 0;
   const draft = findDraft(services, draftId);
-  if (!draft || (!memory && !draft.before)) return draft;
+  if (!draft || (!hasRecord && !draft.before)) return draft;
 
   const reconciledDraft = memory ? rebaseDraft(draft, memory) : detachNewImages(services, draft);
   if (reconciledDraft === null) await dropDraft(services, draftId);

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 
 import { ensureThumbnail } from '@/features/images/services/ensureImageFile';
 import { importImage } from '@/features/images/services/importImage';
+import { createMemory } from '@/features/memories/services/createMemory';
+import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 import { createTestServices, listStoredFiles, restartServices } from '@test/createTestServices';
@@ -20,6 +22,7 @@ import { waitForCornerDetection } from './cornerDetection';
 import { getDraft, listDrafts } from './draftStore';
 import { updateDraftDetails } from './editDraft';
 import { pickPhotos, recoverPicker } from './pickPhotos';
+import { recoverDrafts } from './recoverDrafts';
 import { saveDraft } from './saveDraft';
 import { startDraft, startEditDraft } from './startDraft';
 
@@ -93,6 +96,24 @@ describe('after a relaunch', () => {
     await importImage(services, createPickedPhoto(uri));
 
     expect(listStoredFiles(await relaunchApp(services))).toEqual([]);
+  });
+
+  it('has no draft that outlived its Save and the deletion of its memory', async () => {
+    const draft = getDraft(services, await createDraft(services));
+    await createMemory(services, draft.id, draft.content);
+    await deleteMemories(services, [draft.id]);
+
+    expect(listDrafts(await relaunchApp(services))).toEqual([]);
+  });
+
+  it('keeps the uncommitted original of running work when the root mounts again', async () => {
+    const relaunched = await relaunchApp(services);
+    const [uri] = await createPhotoUris(1);
+    await importImage(relaunched, createPickedPhoto(uri));
+
+    await recoverDrafts(relaunched);
+
+    expect(listStoredFiles(relaunched)).toHaveLength(1);
   });
 
   it('fails on unreadable drafts, whose files would otherwise count as orphaned', async () => {

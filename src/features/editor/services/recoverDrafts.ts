@@ -28,5 +28,11 @@ export async function reconcileKeptDrafts(services: DraftServices): Promise<void
  * the drafts that are already saved. Call it at launch, before any import starts.
  */
 export async function recoverDrafts(services: DraftServices): Promise<void> {
-  await Promise.all([removeUnreferencedFiles(services), reconcileKeptDrafts(services)]);
+  // Android can mount the root again in one process, while a restore or an import is still running.
+  // Their originals have no row yet, so a second run would delete them.
+  services.drafts.recovery ??= Promise.all([
+    removeUnreferencedFiles(services),
+    reconcileKeptDrafts(services),
+  ]);
+  await services.drafts.recovery;
 }
