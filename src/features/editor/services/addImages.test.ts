@@ -120,6 +120,17 @@ describe('addCapturedImage', () => {
     expect(getRoles(draftId)).toEqual(expectedRoles);
   });
 
+  it('puts a front that is captured last before the other roles', async () => {
+    const draftId = await startDraft(services);
+    const uris = await createPhotoUris(3);
+
+    for (const [index, role] of ['inside', 'back', 'front'].entries()) {
+      await addCapturedImage(services, draftId, uris[index], role);
+    }
+
+    expect(getRoles(draftId)).toEqual(['front', 'inside', 'back']);
+  });
+
   it('rejects a 21st image', async () => {
     const draftId = await createDraft(services, 20);
     const [uri] = await createPhotoUris(1);

@@ -8,6 +8,7 @@ import {
   findImage,
   getNextFreeRole,
   getRemainingImageCount,
+  insertByRole,
   listNewImages,
 } from '../utils/draftContent';
 import { assertCanAddImage, assertNotExample } from '../utils/draftErrors';
@@ -15,14 +16,16 @@ import { startCornerDetection } from './cornerDetection';
 import { deleteUnsavedImages } from './discardDraft';
 import { enqueueDraftTask, getDraft, updateDraftContent } from './draftStore';
 
-async function appendImage(
+async function addDraftImage(
   services: DraftServices,
   draftId: string,
   image: EditedImage,
   role?: ImageRole,
 ): Promise<void> {
   const write = updateDraftContent(services, draftId, ({ images }) => ({
-    images: [...images, { ...image, role: role ?? getNextFreeRole(images) }],
+    images: role
+      ? insertByRole(images, { ...image, role })
+      : [...images, { ...image, role: getNextFreeRole(images) }],
   }));
   // The image is editable before the write ends, and only a started detection can be cancelled.
   startCornerDetection(services, draftId, image);
@@ -50,7 +53,7 @@ export function addPhotos(
       const totalCount = Math.min(photos.length, remainingCount + result.failures.length);
       onProgress?.({ completedCount: index, totalCount });
       try {
-        await appendImage(services, draftId, await importImage(services, photo));
+        await addDraftImage(services, draftId, await importImage(services, photo));
         result.addedCount += 1;
       } catch (error) {
         result.failures.push({ fileName: photo.fileName, error });
@@ -61,7 +64,7 @@ export function addPhotos(
   });
 }
 
-/** Takes over the camera's temporary file. Images keep the order of the calls. Returns the image id. */
+/** Takes over the camera's temporary file. Images of one role keep the call order. Returns the image id. */
 export function addCapturedImage(
   services: DraftServices,
   draftId: string,
@@ -71,7 +74,7 @@ export function addCapturedImage(
   return enqueueDraftTask(services, draftId, async () => {
     assertCanAddImage(getDraft(services, draftId));
     const image = await importCapturedImage(services, uri);
-    await appendImage(services, draftId, image, role);
+    await addDraftImage(services, draftId, image, role);
     return image.id;
   });
 }

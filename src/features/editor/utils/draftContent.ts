@@ -1,5 +1,6 @@
 import { isEqual, pickBy } from 'es-toolkit';
 
+import { IMAGE_ROLES } from '@/features/images/schema';
 import type { ImageRole } from '@/features/images/types';
 import { EMPTY_DETAILS, MAX_IMAGE_COUNT } from '@/features/memories/schema';
 import type { MemoryContent, MemoryDetails, MemoryImage } from '@/features/memories/types';
@@ -68,4 +69,11 @@ export function getRemainingImageCount({ content }: Draft): number {
 
 export function getNextFreeRole(images: MemoryImage[]): ImageRole {
   return images.some((image) => image.role === 'front') ? 'extra' : 'front';
+}
+
+/** Inserts `newImage` after the last image whose role does not come later than its own. */
+export function insertByRole(images: MemoryImage[], newImage: MemoryImage): MemoryImage[] {
+  const roleIndex = IMAGE_ROLES.indexOf(newImage.role);
+  const index = images.findLastIndex(({ role }) => IMAGE_ROLES.indexOf(role) <= roleIndex) + 1;
+  return [...images.slice(0, index), newImage, ...images.slice(index)];
 }
