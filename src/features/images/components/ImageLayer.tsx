@@ -6,6 +6,7 @@ import { durationsMs } from '@/shared/theme/tokens';
 
 import { useImageUri } from '../hooks/useImageUri';
 import type { DisplayedImage, ImageResolution } from '../types';
+import { getCopyPath } from '../utils/imagePaths';
 
 interface ImageLayerProps {
   image: DisplayedImage;
@@ -25,19 +26,20 @@ export function ImageLayer({
   fallback,
 }: ImageLayerProps): ReactNode {
   const { data: uri, isError, refetch } = useImageUri(image, resolution);
-  const [reloadedImageId, setReloadedImageId] = useState<string | null>(null);
+  const [reloadedPath, setReloadedPath] = useState<string | null>(null);
 
-  // The system can empty the cache after the URI was read. Refetching renders the file again.
+  // The system or a later edit can delete a copy after its URI was read. Refetching renders it again.
   async function reloadOnce(): Promise<void> {
-    if (reloadedImageId === image.id) return;
+    const path = getCopyPath(image, resolution);
+    if (reloadedPath === path) return;
     await refetch();
-    setReloadedImageId(image.id);
+    setReloadedPath(path);
   }
 
   if (isError || image.hasOriginal === false) return fallback;
   return (
     <Image
-      key={reloadedImageId}
+      key={reloadedPath}
       source={uri === undefined ? null : { uri }}
       recyclingKey={image.id}
       // A disk cache would keep copies of a deleted memory.

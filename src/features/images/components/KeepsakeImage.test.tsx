@@ -77,3 +77,19 @@ it('rebuilds a thumbnail that disappears while the app runs', async () => {
 
   await waitFor(() => expect(listStoredFiles(services)).toContain(getThumbnailPath(image)));
 });
+
+it('rebuilds the missing thumbnail of each edit of one image', async () => {
+  render(createTile(image));
+
+  for (const editedImage of [image, { ...image, edits: rotateClockwise(image.edits) }]) {
+    screen.rerender(createTile(editedImage));
+    await expectThumbnailOf(editedImage);
+    await services.files.deleteFile(getThumbnailPath(editedImage));
+    const failedView = screen.getByLabelText('Card');
+
+    fireEvent(failedView, 'error', { nativeEvent: { error: 'ENOENT' } });
+
+    await waitFor(() => expect(failedView).not.toBeOnTheScreen());
+    expect(listStoredFiles(services)).toContain(getThumbnailPath(editedImage));
+  }
+});
