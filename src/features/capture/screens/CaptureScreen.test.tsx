@@ -5,7 +5,7 @@ import { listDrafts } from '@/features/editor/services/draftStore';
 import { openCamera, takePhoto } from '@test/captureActions';
 import { createTestServices, restartServices } from '@test/createTestServices';
 import { createDraft } from '@test/editor/draftFixtures';
-import { fakeCamera } from '@test/fakeCamera';
+import { CameraView, fakeCamera } from '@test/fakeCamera';
 import { findAlert, pressButton } from '@test/renderApp';
 import { setAppState } from '@test/setAppState';
 
@@ -54,6 +54,22 @@ it('returns to the step of a removed image', async () => {
 
   expect(await screen.findByText('Start with the front')).toBeOnTheScreen();
   expect(listImages()).toEqual([]);
+});
+
+it('turns the light on', async () => {
+  await openCamera(services);
+
+  await pressButton(/light on/i);
+
+  expect(screen.UNSAFE_getByType(CameraView).props.enableTorch).toBe(true);
+});
+
+it('zooms in for a small keepsake', async () => {
+  await openCamera(services);
+
+  await pressButton(/zoom/i);
+
+  expect(screen.UNSAFE_getByType(CameraView).props.zoom).toBeGreaterThan(0);
 });
 
 it('asks before leaving with a capture', async () => {

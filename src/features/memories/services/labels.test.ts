@@ -193,3 +193,9 @@ describe.each([
     expect(await listTitles(services, { text: 'travel' })).toEqual([]);
   });
 });
+
+it('starts with the eleven built-in occasions', async () => {
+  expect(getNames(await listLabels(services, 'occasion')).join(', ')).toBe(
+    'Anniversary, Birthday, Event, Graduation, Holiday, Other, School, Sympathy, Thank you, Travel, Wedding',
+  );
+});
