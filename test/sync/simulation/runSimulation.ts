@@ -16,7 +16,7 @@ const FAULT_REASONS = ['unreachable', 'serverError', 'serverError', 'quotaFull']
 const CLOCK_OFFSETS_MS = [0, 0, 60_000, -365 * 24 * 60 * 60_000];
 const CLOCK_STEPS_MS = [0, 1000, 60 * 60_000];
 
-export interface Simulation {
+interface Simulation {
   cloud: FakeCloud;
   devices: Device[];
   /** Has taken no part, so whatever it receives comes from the cloud. */

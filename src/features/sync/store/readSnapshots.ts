@@ -7,7 +7,7 @@ import { getSnapshotPath, isSnapshotOfShard } from './cloudLayout';
 import { parseSnapshot } from './snapshotFormat';
 import type { Shard } from './types';
 
-export interface Snapshot {
+interface Snapshot {
   name: string;
   records: SyncRecord[];
   /** Null only if `records` is the whole content of the file. */

@@ -23,7 +23,7 @@ const MAX_INVALID_RECORD_COUNT = 20;
 /** A memory with 20 images has about 1,000 nested values. */
 const MAX_RECORD_VALUE_COUNT = 50_000;
 
-export interface ParsedSnapshot {
+interface ParsedSnapshot {
   /** The valid records, even of a corrupt snapshot. */
   records: SyncRecord[];
   isCorrupt: boolean;

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { createTestServices } from '@test/createTestServices';
 import { createNodeHttpClient } from '@test/sync/createNodeHttpClient';
@@ -91,6 +93,18 @@ it('does not read a web page as an empty directory', async () => {
   server.interceptRequest = (_request, response) => response.end('<html>Sign in to Wi-Fi</html>');
 
   await expect(createDrive().listFiles('records')).rejects.toMatchObject({ reason: 'notWebDav' });
+});
+
+it('repeats a write whose temporary file another device has deleted', async () => {
+  server.interceptRequest = ({ method, url }) => {
+    if (method !== 'MOVE') return;
+    rmSync(join(server.appDirectory, '..', url));
+    server.interceptRequest = undefined;
+  };
+
+  await createDrive().writeFile('records/file', 'text');
+
+  expect(listServerFiles(server)).toEqual(['records/file']);
 });
 
 it('keeps an existing file when the same path is written again', async () => {

@@ -3,10 +3,11 @@ import { memoize } from 'es-toolkit';
 import { getFailureReason, SyncError } from '../../SyncError';
 import type { WebDavAccount } from '../../types';
 import { assertTextSize, getTemporaryPath, splitPath } from '../cloudFiles';
-import type { CloudDrive } from '../types';
+import type { CloudDrive, CloudFile } from '../types';
 import { createWebDavConnection } from './createWebDavConnection';
 import { assertSuccess } from './httpErrors';
 import { readProperties } from './readProperties';
+import { retryOnConflict } from './retryOnConflict';
 import type { TransferOptions, WebDavDependencies } from './types';
 import { APP_DIRECTORY_NAME } from './webDavAddress';
 
@@ -44,7 +45,7 @@ export function createWebDavDrive(
   }
 
   async function deleteFile(path: string): Promise<void> {
-    await sendRequest('DELETE', getUrl(path), { allowedStatuses: [404] });
+    await retryOnConflict(() => sendRequest('DELETE', getUrl(path), { allowedStatuses: [404] }));
   }
 
   // Most servers keep the partial file of an interrupted PUT.
@@ -84,25 +85,29 @@ export function createWebDavDrive(
     }
   }
 
-  // Native transfers cannot refuse a redirect, so an empty request to the same URL goes first.
+  async function listFiles(directory: string): Promise<CloudFile[]> {
+    try {
+      return await readProperties(connection, getDirectoryUrl(directory), 1);
+    } catch (error) {
+      if (getFailureReason(error) === 'notFound') return [];
+      throw error;
+    }
+  }
+
+  function writeFile(path: string, text: string): Promise<void> {
+    const byteCount = new TextEncoder().encode(text).length;
+    return writeAtomically(path, byteCount, (temporaryPath) => putText(temporaryPath, text));
+  }
+
   return {
     isSignedIn: () => Promise.resolve(true),
-    async listFiles(directory) {
-      try {
-        return await readProperties(connection, getDirectoryUrl(directory), 1);
-      } catch (error) {
-        if (getFailureReason(error) === 'notFound') return [];
-        throw error;
-      }
-    },
+    listFiles: (directory) => retryOnConflict(() => listFiles(directory)),
     async readFile(path) {
       const options = { byteCount: TYPICAL_MAX_SNAPSHOT_BYTE_COUNT, readBody: readLimitedText };
       return (await sendRequest('GET', getUrl(path), options)).text;
     },
-    writeFile: (path, text) =>
-      writeAtomically(path, new TextEncoder().encode(text).length, (temporaryPath) =>
-        putText(temporaryPath, text),
-      ),
+    writeFile: (path, text) => retryOnConflict(() => writeFile(path, text)),
+    // Native transfers cannot refuse a redirect, so an empty request to the same URL goes first.
     uploadFile: (path, source, byteCount) =>
       writeAtomically(path, byteCount, async (temporaryPath) => {
         await putText(temporaryPath, '');
