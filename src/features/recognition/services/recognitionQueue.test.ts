@@ -142,6 +142,31 @@ it('emits one change event for 20 seconds of a re-run', async () => {
   expect(onChange).toHaveBeenCalledTimes(1);
 });
 
+it('reports changed text at once during a re-run, so that sync learns of it', async () => {
+  await addRecognizableMemory(services, {}, ['front', 'back']);
+  await recognizePendingImages(services);
+  await requeueAllImages(services);
+  recognizeText.mockClear().mockResolvedValue('Other text');
+  const callCountsAtChange = [];
+  services.archiveChanges.subscribe(() => callCountsAtChange.push(recognizeText.mock.calls.length));
+
+  await recognizePendingImages({
+    ...services,
+    getCurrentTime: () => recognizeText.mock.calls.length * 2000,
+  });
+
+  expect(callCountsAtChange).toEqual([1, 2]);
+});
+
+it('leaves an image pending when the disk is too full to render it', async () => {
+  const id = await addRecognizableMemory(services);
+  services.files.getFreeByteCount = async () => 0;
+
+  await expect(recognizePendingImages(services)).rejects.toThrow('ENOSPC');
+
+  expect((await getMemory(services, id)).ocrStatus).toBe('pending');
+});
+
 describe('a started queue', () => {
   let onError;
   let stopQueue;

@@ -1,11 +1,11 @@
 import type { Services } from '@/lib/services/types';
 import { createEmitter } from '@/shared/utils/createEmitter';
 
-import { findPendingImage, recognizeImage } from './recognizeImage';
+import { findPendingImage, hasSameText, recognizeImage } from './recognizeImage';
 
 // Each change event refetches every screen. A re-run can last hours and seldom changes the text.
-const FIRST_RUN_EMIT_INTERVAL_MS = 1000;
-const RERUN_EMIT_INTERVAL_MS = 30_000;
+const NEW_TEXT_EMIT_INTERVAL_MS = 1000;
+const SAME_TEXT_EMIT_INTERVAL_MS = 30_000;
 
 /** Recognises pending images one at a time, until none is left or `signal` is aborted. */
 export async function recognizePendingImages(
@@ -28,7 +28,9 @@ export async function recognizePendingImages(
       if (!image) break;
       await recognizeImage(silentServices, image);
 
-      const intervalMs = image.hasText ? RERUN_EMIT_INTERVAL_MS : FIRST_RUN_EMIT_INTERVAL_MS;
+      const intervalMs = (await hasSameText(services, image))
+        ? SAME_TEXT_EMIT_INTERVAL_MS
+        : NEW_TEXT_EMIT_INTERVAL_MS;
       emitDeadline = Math.min(emitDeadline, emittedAt + intervalMs);
       if (services.getCurrentTime() >= emitDeadline) emitChange();
     }
@@ -39,7 +41,7 @@ export async function recognizePendingImages(
 
 /**
  * Recognises pending images now and after each archive change, until the returned function is
- * called. A database error goes to `onError` and pauses the queue until the next change.
+ * called. A database error or a full disk goes to `onError` and pauses it until the next change.
  */
 export function startRecognitionQueue(
   services: Services,

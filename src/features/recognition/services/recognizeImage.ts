@@ -2,6 +2,7 @@ import { ensureRenderedCopy } from '@/features/images/services/ensureImageFile';
 import type { EditedImage } from '@/features/images/types';
 import { setImageText } from '@/features/memories/services/setImageText';
 import type { Services } from '@/lib/services/types';
+import { isDiskFullError } from '@/shared/utils/errors';
 
 /** An attempt that is still counted when the next one starts has ended the process. */
 const MAX_ATTEMPT_COUNT = 2;
@@ -11,19 +12,27 @@ interface PendingImage {
   originalJson: string;
   editsJson: string;
   ocrAttemptCount: number;
-  hasText: 0 | 1;
+  recognizedText: string | null;
 }
 
 /** Newest first, so that a memory saved during a long re-run does not wait for its end. */
 export async function findPendingImage({ database }: Services): Promise<PendingImage | undefined> {
   const rows = await database.query<PendingImage>(
-    `SELECT id, original AS originalJson, edits AS editsJson, ocrAttemptCount,
-       recognizedText IS NOT NULL AS hasText
+    `SELECT id, original AS originalJson, edits AS editsJson, ocrAttemptCount, recognizedText
      FROM images INDEXED BY recognitionQueue
      WHERE ocrStatus = 'pending' AND hasOriginal
      ORDER BY createdAt DESC LIMIT 1`,
   );
   return rows.at(0);
+}
+
+/** True when recognition has left `image` with the text that it already had. */
+export async function hasSameText({ database }: Services, image: PendingImage): Promise<boolean> {
+  const rows = await database.query('SELECT 1 FROM images WHERE id = ? AND recognizedText = ?', [
+    image.id,
+    image.recognizedText,
+  ]);
+  return rows.length > 0;
 }
 
 async function markImageFailed(
@@ -48,7 +57,9 @@ async function runAttempt(services: Services, pendingImage: PendingImage): Promi
   try {
     const renderedPath = await ensureRenderedCopy(services, image);
     text = await services.recognizer.recognizeText(await services.files.getUri(renderedPath));
-  } catch {
+  } catch (error) {
+    // A full disk would fail every image in the queue, so it pauses the queue instead.
+    if (isDiskFullError(error)) throw error;
     return markImageFailed(services, pendingImage);
   }
   await setImageText(services, image, text.trim());
