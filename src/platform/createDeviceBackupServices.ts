@@ -53,9 +53,11 @@ async function writeText(directoryUri: string, name: string, text: string): Prom
   new Directory(directoryUri).createFile(name, mimeType).write(text);
 }
 
-// A copy into a content:// directory takes its source's name, and a copy onto a content:// file
-// deletes that file first. So the source is staged under its final name.
 async function exportFile(sourceUri: string, directoryUri: string, name: string): Promise<void> {
+  if (Platform.OS === 'ios') return new File(sourceUri).copy(new File(directoryUri, name));
+
+  // A copy into a content:// directory takes its source's name, and a copy onto a content:// file
+  // deletes that file first. So the source is staged under its final name.
   const stagedFile = new File(Paths.cache, name);
   try {
     await new File(sourceUri).copy(stagedFile, { overwrite: true });

@@ -8,7 +8,7 @@ export interface ExternalEntry {
   isDirectory: boolean;
 }
 
-export interface ExternalFileInfo {
+interface ExternalFileInfo {
   byteCount: number;
   modifiedAt: number | null;
 }

@@ -43,7 +43,7 @@ export interface TaskOptions {
   onProgress?: (progress: Progress) => void;
 }
 
-export type ProblemReason =
+type ProblemReason =
   | 'originalNotOnDevice'
   | 'writeFailed'
   | 'originalNotInBackup'

@@ -17,7 +17,7 @@ export interface MemoryDirectory extends OutputDirectory, Omit<Location, 'direct
   documents: MemoryDocument[];
 }
 
-export type MemoryDirectoryOpener = (
+type MemoryDirectoryOpener = (
   record: MemoryRecord,
   row: CatalogRow | undefined,
 ) => Promise<MemoryDirectory>;

@@ -12,7 +12,7 @@ const MAX_JSON_BYTE_COUNT = MAX_JSON_MEGABYTES * 1024 * 1024;
 // Providers append .txt or .bin to a name whose type they do not know.
 const OTHER_EXTENSION_PATTERN = /\.(?!json$|txt$|bin$)[a-z][a-z0-9]{1,3}$/i;
 
-export interface DirectoryDocuments {
+interface DirectoryDocuments {
   documents: BackupDocument[];
   hasDamagedDocument: boolean;
 }

@@ -13,7 +13,7 @@ import type { BackupContents } from './readBackup';
 
 const RECORDS_PER_QUERY = 200;
 
-export interface RestorePlan {
+interface RestorePlan {
   memories: MemoryPlan[];
   /** The people, tags and occasions that are new or newer. */
   labels: LabelRecord[];
