@@ -8,7 +8,6 @@ const esmPackages = [
   'p-limit',
   'yocto-queue',
   'uuid',
-  'webdav/',
 ];
 
 module.exports = {

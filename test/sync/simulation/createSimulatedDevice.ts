@@ -20,6 +20,12 @@ function createInMemoryFiles() {
     return bytesByPath.get(path);
   }
 
+  function listFileNames(directory: string): string[] {
+    return [...bytesByPath.keys()]
+      .map(splitPath)
+      .flatMap((path) => (path.directory === directory ? path.name : []));
+  }
+
   return {
     readBytes,
     getByteCount: async (path) => bytesByPath.get(path)?.length ?? null,
@@ -28,10 +34,8 @@ function createInMemoryFiles() {
         .update(await readBytes(path))
         .digest('hex'),
     getFreeByteCount: async () => Infinity,
-    listEntryNames: async (directory) =>
-      [...bytesByPath.keys()]
-        .map(splitPath)
-        .flatMap((path) => (path.directory === directory ? path.name : [])),
+    listEntryNames: async (directory) => listFileNames(directory),
+    getDirectoryInfo: async (directory) => ({ fileNames: listFileNames(directory) }),
     writeBytes: async (path, bytes) => bytesByPath.set(path, bytes),
     async moveFile(source, destination) {
       bytesByPath.set(destination, await readBytes(source)).delete(source);
