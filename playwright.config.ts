@@ -24,7 +24,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.shots.ts', timeout: 600_000 },
-    { name: 'bench', testDir: 'bench', testMatch: '*.screens.ts', timeout: 600_000 },
   ],
   webServer: {
     command: 'npm run dev',

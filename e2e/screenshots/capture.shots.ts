@@ -1,5 +1,5 @@
 import { expect, getButton, openApp, pickPhotos, test } from '../support/app';
-import { openCamera, takePhoto } from '../support/camera';
+import { openCamera, pressShutter, takePhoto } from '../support/camera';
 import { saveScreenshots } from '../support/saveScreenshots';
 
 test('guided and batch capture', async ({ page }) => {
@@ -27,7 +27,7 @@ test('camera denied', async ({ page, context }) => {
 
 test('capture with a full disk', async ({ page }) => {
   await openCamera(page, 'disk=full');
-  await getButton(page, 'Take photo').click();
+  await pressShutter(page);
   await expect(page.getByText('Not enough space')).toBeVisible();
   await saveScreenshots(page, 'capture-disk-full');
 });

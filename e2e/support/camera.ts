@@ -8,8 +8,14 @@ export async function openCamera(page: Page, devOptions = ''): Promise<void> {
   await getButton(page, /^Camera/).click();
 }
 
+export async function pressShutter(page: Page): Promise<void> {
+  // In the browser, onCameraReady fires before the video has its first frame.
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await getButton(page, 'Take photo').click();
+}
+
 /** Presses the shutter and waits until the draft holds `expectedImageCount` images. */
 export async function takePhoto(page: Page, expectedImageCount: number): Promise<void> {
-  await getButton(page, 'Take photo').click();
+  await pressShutter(page);
   await expect(getButton(page, new RegExp(`of ${expectedImageCount}$`))).toBeVisible();
 }

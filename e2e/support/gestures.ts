@@ -6,6 +6,7 @@ interface Point {
 }
 
 const STEP_COUNT = 12;
+const STEP_DURATION_MS = 16;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const { x, y, width, height } = await locator.boundingBox();
@@ -31,9 +32,14 @@ export async function dragFingers(
     touchPoints: getTouchPoints(0),
   });
   await page.waitForTimeout(holdMs);
+  // The fingers accelerate from rest, and explicit timestamps keep their velocity on a slow machine.
+  const startTime = Date.now();
   for (let step = 1; step <= STEP_COUNT; step++) {
-    const touchPoints = getTouchPoints(step / STEP_COUNT);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints((step / STEP_COUNT) ** 2),
+      timestamp: (startTime + step * STEP_DURATION_MS) / 1000,
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
