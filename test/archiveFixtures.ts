@@ -16,6 +16,13 @@ import type { Services } from '@/lib/services/types';
 
 const STUB_ORIGINAL = { extension: 'jpg', byteCount: 1, md5: '0'.repeat(32), width: 3, height: 4 };
 
+export const TILTED_CORNERS = [
+  { x: 0.1, y: 0.15 },
+  { x: 0.9, y: 0.1 },
+  { x: 0.85, y: 0.9 },
+  { x: 0.15, y: 0.85 },
+];
+
 /** Stores a one-byte original, for tests that never decode it. */
 export async function storeStubImage(
   services: Services,

@@ -171,6 +171,20 @@ describe('a damaged image in the cloud', () => {
   });
 });
 
+it.each([
+  ['missing', (path) => phone.files.deleteFile(path)],
+  ['truncated', (path) => phone.files.writeBytes(path, new Uint8Array(1))],
+])(
+  'downloads an original that is %s on this device in the weekly repair',
+  async (_name, damageFile) => {
+    await damageFile(getOriginalPath(card.images[0]));
+    phone.advanceClock(WEEK_MS);
+
+    expect(await runCycles(phone)).toBe('Up to date');
+    await expectMemoryIntact(phone, card);
+  },
+);
+
 it('never deletes an image that it does not know', async () => {
   const unknownPath = listCloudPaths(cloud, 'images')[0].replace(
     card.images[0].id,

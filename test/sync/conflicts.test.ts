@@ -4,6 +4,7 @@ import { listLabels } from '@/features/memories/services/listLabels';
 import { mergeLabels } from '@/features/memories/services/mergeLabels';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
+import { readContent, setImages, TILTED_CORNERS } from '../archiveFixtures';
 import { restartServices } from '../createTestServices';
 import {
   addImage,
@@ -160,4 +161,13 @@ it('syncs the montage speed and no other setting', async () => {
   await runCycles(phone, tablet);
 
   expect(tablet.settings.getState()).toMatchObject({ montageSeconds: 7, appearance: 'system' });
+});
+
+it('syncs the corners of a straightened image', async () => {
+  const [image, otherImage] = (await readContent(phone, card.id)).images;
+  const edits = { ...image.edits, corners: TILTED_CORNERS };
+
+  await setImages(phone, card.id, [{ ...image, edits }, otherImage]);
+
+  expect((await syncMemory()).images[0].edits).toEqual(edits);
 });

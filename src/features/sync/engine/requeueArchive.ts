@@ -1,3 +1,4 @@
+import { markLostOriginals } from '@/features/memories/records/markLostOriginals';
 import { queueRecords } from '@/features/memories/records/syncQueue';
 import type { Services } from '@/lib/services/types';
 
@@ -30,10 +31,12 @@ export async function requeueIfAccountChanged(
   await updateSyncMetadata(services.database, { accountKey, succeededAt: null });
 }
 
-/** Has every shard pushed again once a week, which replaces files that the cloud has lost. */
-export async function requeueIfRepairIsDue({ database, getCurrentTime }: Services): Promise<void> {
+/** Once a week, has the files that the cloud or this device has lost replaced from the other. */
+export async function requeueIfRepairIsDue(services: Services): Promise<void> {
+  const { database, getCurrentTime } = services;
   const { repairedAt } = await readSyncMetadata(database);
   if (Math.abs(getCurrentTime() - repairedAt) < REPAIR_INTERVAL_MS) return;
+  await markLostOriginals(services);
   await markAllShardsDirty(database);
   await updateSyncMetadata(database, { repairedAt: getCurrentTime() });
 }
