@@ -27,7 +27,8 @@ export async function deleteShardFiles(
   shouldDelete: (file: ImageFile) => boolean,
 ): Promise<void> {
   for (const directory of directories) {
-    for (const name of await files.listEntryNames(`${directory}/${shardName}`)) {
+    const { fileNames } = await files.getDirectoryInfo(`${directory}/${shardName}`);
+    for (const name of fileNames) {
       const [imageId] = name.split('.');
       const path: StoredPath = `${directory}/${shardName}/${name}`;
       if (shouldDelete({ imageId, path })) await files.deleteFile(path);
