@@ -21,12 +21,24 @@ function createCorruptError(path: string, cause?: unknown): SyncError {
   });
 }
 
+// On Android, a response whose connection drops resolves with the part of the body that arrived.
+function assertCompleteText(text: string, { name, byteCount }: CloudFile): void {
+  const receivedByteCount = new TextEncoder().encode(text).length;
+  if (receivedByteCount >= (byteCount ?? 0)) return;
+  throw new SyncError(
+    'serverError',
+    `receivedByteCount of ${name} is ${receivedByteCount}; expected ${byteCount}`,
+  );
+}
+
 async function readSnapshot(drive: CloudDrive, shard: Shard, file: CloudFile): Promise<Snapshot> {
   const { name } = file;
   const path = getSnapshotPath(name);
   try {
     assertTextSize(file.byteCount ?? 0);
-    const { records, isCorrupt } = parseSnapshot(await drive.readFile(path), shard);
+    const text = await drive.readFile(path);
+    const { records, isCorrupt } = parseSnapshot(text, shard);
+    if (isCorrupt) assertCompleteText(text, file);
     return { name, records, error: isCorrupt ? createCorruptError(path) : null };
   } catch (error) {
     throwIfFatal(error);
