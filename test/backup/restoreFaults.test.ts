@@ -1,11 +1,11 @@
-import { mapValues } from 'es-toolkit';
+import { isEqual, uniqWith } from 'es-toolkit';
 
 import { CancelledError } from '@/features/backup/utils/cancellation';
-import { recoverDrafts } from '@/features/editor/services/recoverDrafts';
 import { getOriginalPath } from '@/features/images/utils/imagePaths';
 import { listLiveImages } from '@/features/memories/records/recordImages';
 
-import { createTestServices, listStoredFiles, restartServices } from '../createTestServices';
+import { createTestServices, listStoredFiles } from '../createTestServices';
+import { FAULT_MODES, listFaultOutcomes } from '../injectFaults';
 import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
 import {
   addMemory,
@@ -19,26 +19,6 @@ import {
 } from './backupFixtures';
 
 silenceWarnings();
-
-/** Calls `onCall` before every file and database call, and before every commit. */
-function interceptCalls(services, onCall) {
-  const wrapMethods = (methods) =>
-    mapValues(methods, (method) =>
-      typeof method === 'function' ? async (...args) => (onCall(), method(...args)) : method,
-    );
-  const runTransaction = (work) =>
-    services.database.runTransaction(async ({ query }) => {
-      const result = await work(wrapMethods({ query }));
-      onCall();
-      return result;
-    });
-  return {
-    ...services,
-    files: wrapMethods(services.files),
-    externalStorage: wrapMethods(services.externalStorage),
-    database: wrapMethods({ ...services.database, runTransaction }),
-  };
-}
 
 async function expectNoMissingOrOrphanedFile(services) {
   const memories = (await readAllRecords(services)).filter(({ kind }) => kind === 'memory');
@@ -54,41 +34,33 @@ async function expectNoMissingOrOrphanedFile(services) {
 }
 
 describe('an interrupted restore', () => {
-  it.each([
-    ['one call fails', (callIndex, failingIndex) => callIndex === failingIndex],
-    ['the process ends at a call', (callIndex, failingIndex) => callIndex >= failingIndex],
-  ])(
-    'leaves a whole archive that a second restore completes, wherever %s',
-    async (_name, shouldFail) => {
+  it.each(FAULT_MODES)(
+    'leaves a whole archive that a second restore completes when %s at any step',
+    async (_name, faultMode) => {
       const services = await createTestServices();
       const directory = createTemporaryDirectory();
       await addMemory(services, 'Robin', { roles: ['front', 'back'], senders: ['Edith'] });
       await backUpTo(services, directory);
-      const expectedRecords = await readAllRecords(services);
-      let callCount = 0;
-      await restoreFrom(
-        interceptCalls(await createTestServices(), () => callCount++),
-        directory,
-      );
-      expect(callCount).toBeGreaterThan(50);
+      const restoreBackup = (target) => restoreFrom(target, directory);
 
-      for (let failingIndex = 0; failingIndex < callCount; failingIndex++) {
-        const target = await createTestServices();
-        let callIndex = 0;
-        const faultyTarget = interceptCalls(target, () => {
-          if (shouldFail(callIndex++, failingIndex))
-            throw new Error(`EIO at failingIndex ${failingIndex}`);
-        });
-        const [outcome] = await Promise.allSettled([restoreFrom(faultyTarget, directory)]);
-
-        const restarted = await restartServices(target);
-        await recoverDrafts(restarted);
-        await expectNoMissingOrOrphanedFile(restarted);
-        const isReportedComplete = outcome.value?.problems.length === 0;
-        if (!isReportedComplete) await restoreFrom(restarted, directory);
-        expect(await readAllRecords(restarted)).toEqual(expectedRecords);
-        await expectNoMissingOrOrphanedFile(restarted);
+      async function completeRestore(target, report) {
+        await expectNoMissingOrOrphanedFile(target);
+        const isReportedComplete = report?.problems.length === 0;
+        if (!isReportedComplete) await restoreBackup(target);
+        await expectNoMissingOrOrphanedFile(target);
+        return readAllRecords(target);
       }
+      const freshServices = await createTestServices();
+      const outcomes = await listFaultOutcomes(
+        freshServices,
+        faultMode,
+        restoreBackup,
+        completeRestore,
+      );
+
+      const states = outcomes.map(({ state }) => state);
+      expect(states.length).toBeGreaterThan(50);
+      expect(uniqWith(states, isEqual)).toEqual([await readAllRecords(services)]);
     },
     600_000,
   );

@@ -8,16 +8,19 @@ import { listLabels } from '@/features/memories/services/listLabels';
 import { mergeLabels } from '@/features/memories/services/mergeLabels';
 import { loadArchiveScenario } from '@dev/sampleData/loadArchiveScenario';
 
+import { readContent, TILTED_CORNERS } from '../archiveFixtures';
 import { createTestServices, listStoredFiles } from '../createTestServices';
 import { getSampleUri } from '../getSampleUri';
 import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
 import {
   addMemory,
   backUpTo,
+  createArchive,
   findFiles,
   readAllRecords,
   readChecksums,
   restoreFrom,
+  updateImages,
 } from './backupFixtures';
 
 describe('the sample archive, backed up and restored on a fresh install', () => {
@@ -104,4 +107,18 @@ describe('the sample archive, backed up and restored on a fresh install', () => 
 
     expect(readChecksums(directory)).toEqual(expectedChecksums);
   });
+});
+
+it('restores the corners of a straightened image', async () => {
+  const { services, ticketId, directory } = await createArchive();
+  await updateImages(services, ticketId, ([image]) => [
+    { ...image, edits: { ...image.edits, corners: TILTED_CORNERS } },
+  ]);
+  await backUpTo(services, directory);
+  const freshServices = await createTestServices();
+
+  await restoreFrom(freshServices, directory);
+
+  const { images } = await readContent(freshServices, ticketId);
+  expect(images[0].edits.corners).toEqual(TILTED_CORNERS);
 });
