@@ -150,6 +150,32 @@ describe('a later backup to the same directory', () => {
     expect(readIndexPage(rootPath)).toMatch(/>Ticket<.*<h2>Deleted from the app.*>Robin</s);
   });
 
+  it('keeps the notes of a deleted memory in the backup, and not on this device', async () => {
+    const { services, directory, rootPath, robinId } = await createBackedUpArchive();
+    await updateDetails(services, robinId, { notes: 'confidential' });
+    await backUpTo(services, directory);
+
+    await deleteMemories(services, [robinId]);
+    fs.renameSync(rootPath, join(directory, 'Moved'));
+    await backUpTo(services, directory);
+
+    const databasePaths = findFiles(services.rootDirectory, /^archive\.db/);
+    expect(databasePaths.filter((path) => fs.readFileSync(path).includes('confidential'))).toEqual(
+      [],
+    );
+    expect(readIndexPage(join(directory, 'Moved'))).toContain('confidential');
+  });
+
+  it('drops a deleted memory from index.html once its directory is removed', async () => {
+    const { services, directory, rootPath, robinId } = await createBackedUpArchive();
+    await deleteMemories(services, [robinId]);
+    fs.rmSync(join(rootPath, '1987'), { recursive: true });
+
+    await backUpTo(services, directory, { scope: 'changed' });
+
+    expect(readIndexPage(rootPath)).not.toContain('Robin');
+  });
+
   it('leaves an index.html that the app did not write', async () => {
     const { services, directory, rootPath } = await createBackedUpArchive();
     fs.writeFileSync(join(rootPath, 'index.html'), 'My own page');

@@ -17,12 +17,13 @@ export interface CatalogRow {
   directoryUri: string;
   relativePath: string;
   checksums: ChecksumCache;
-  indexEntry: IndexEntry;
+  /** Null once the memory is deleted on this device. */
+  indexEntry: IndexEntry | null;
 }
 
 type StoredRow = Omit<CatalogRow, 'checksums' | 'indexEntry'> & {
   checksums: string;
-  indexEntry: string;
+  indexEntry: string | null;
 };
 
 /** Describes a directory that was found in a backup. `documents` are versions of one memory. */
@@ -76,7 +77,7 @@ export async function readCatalogRows(
       {
         ...row,
         checksums: JSON.parse(row.checksums) as ChecksumCache,
-        indexEntry: JSON.parse(row.indexEntry) as IndexEntry,
+        indexEntry: JSON.parse(row.indexEntry ?? 'null') as IndexEntry | null,
       },
     ]),
   );
@@ -117,9 +118,22 @@ export async function findGroupUri(
 }
 
 export function listIndexEntries(executor: SqlExecutor, rootUri: string): Promise<IndexEntry[]> {
-  return queryJson(executor, 'SELECT indexEntry AS json FROM backupCatalog WHERE rootUri = ?', [
-    rootUri,
-  ]);
+  return queryJson(
+    executor,
+    'SELECT indexEntry AS json FROM backupCatalog WHERE rootUri = ? AND indexEntry IS NOT NULL',
+    [rootUri],
+  );
+}
+
+export function listDeletedMemoryDirectories(
+  executor: SqlExecutor,
+  rootUri: string,
+): Promise<Pick<CatalogRow, 'memoryId' | 'directoryUri' | 'relativePath'>[]> {
+  return executor.query(
+    `SELECT memoryId, directoryUri, relativePath FROM backupCatalog
+     WHERE rootUri = ? AND indexEntry IS NULL`,
+    [rootUri],
+  );
 }
 
 export async function listGroupUris(executor: SqlExecutor, rootUri: string): Promise<string[]> {

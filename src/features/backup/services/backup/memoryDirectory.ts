@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import type { MemoryRecord } from '@/features/memories/records/types';
 
+import type { ExternalStorage } from '../../externalStorage';
 import type { BackupRoot, MemoryDocument, ServicesWithBackup } from '../../types';
 import { getGroupName, getMemoryDirectoryName } from '../../utils/backupNames';
 import { findGroupUri, type CatalogRow } from '../catalog';
@@ -21,6 +22,24 @@ type MemoryDirectoryOpener = (
   record: MemoryRecord,
   row: CatalogRow | undefined,
 ) => Promise<MemoryDirectory>;
+
+export async function readMemoryDirectory(
+  storage: ExternalStorage,
+  {
+    memoryId,
+    directoryUri,
+    relativePath,
+  }: Pick<CatalogRow, 'memoryId' | 'directoryUri' | 'relativePath'>,
+): Promise<Pick<MemoryDirectory, 'files' | 'documents'>> {
+  const { files } = await listBackupEntries(storage, directoryUri);
+  const { documents } = await readDocuments(storage, files, relativePath);
+  return {
+    files,
+    documents: documents
+      .filter((document) => document.kind === 'memory')
+      .filter((document) => document.record.id === memoryId),
+  };
+}
 
 /** Returns a function that opens a memory's directory, and creates it if `row` is undefined. */
 export function createDirectoryOpener(
@@ -53,8 +72,11 @@ export function createDirectoryOpener(
   return async (record, row) => {
     const { parentUri, directoryUri, relativePath, checksums } =
       row ?? (await createLocation(record));
-    const { files } = await listBackupEntries(externalStorage, directoryUri);
-    const { documents } = await readDocuments(externalStorage, files, relativePath);
+    const { files, documents } = await readMemoryDirectory(externalStorage, {
+      memoryId: record.id,
+      directoryUri,
+      relativePath,
+    });
     return {
       uri: directoryUri,
       parentUri,
@@ -62,9 +84,7 @@ export function createDirectoryOpener(
       checksums,
       files,
       areNamesVisible: root.areNamesVisible,
-      documents: documents
-        .filter((document) => document.kind === 'memory')
-        .filter((document) => document.record.id === record.id),
+      documents,
     };
   };
 }

@@ -71,7 +71,7 @@ async function addDirectory(
 
   if (hasDamagedDocument) {
     contents.problems.push({
-      name: rows.at(0)?.indexEntry.details.title ?? listedPath,
+      name: rows.at(0)?.indexEntry?.details.title ?? listedPath,
       reason: 'damagedDocument',
     });
   } else if (documents.length === 0 && files.length > 0 && directory.directories.length === 0) {
