@@ -29,12 +29,17 @@ export function CameraGate({ camera, onUseLibrary, children }: CameraGateProps):
   const services = useServices();
   const goBack = useGoBack();
   const isAppActive = useIsAppActive();
-  const [permission, requestPermission, readPermission] = useCameraPermissions({ request: true });
+  const [permission, requestPermission, readPermission] = useCameraPermissions({ get: false });
   const { mutate: openSettings } = useMutation({ mutationFn: () => services.openSystemSettings() });
 
   useEffect(() => {
     if (isAppActive) void readPermission();
   }, [isAppActive, readPermission]);
+
+  // The request follows the read, because Android reports "denied" while its prompt is open.
+  useEffect(() => {
+    void requestPermission();
+  }, [requestPermission]);
 
   if (!permission)
     return (
