@@ -5,8 +5,10 @@ import { dismissBackupNotice, getBackupStatus } from '@/features/backup/services
 import { countUnprotectedMemories } from '@/features/backup/services/countUnprotectedMemories';
 import { describeLastBackup } from '@/features/backup/utils/describeStatus';
 import { addExample } from '@/features/memories/services/addExample';
+import { renameLabel } from '@/features/memories/services/renameLabel';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
+import { getLabelId } from '../archiveFixtures';
 import { createTestServices } from '../createTestServices';
 import {
   addMemory,
@@ -66,6 +68,16 @@ describe('the line in Settings', () => {
     await addMemory(services, 'Drawing');
 
     expect(await getStatusLine(services)).toMatch(/^Last backup \w+, 2 memories changed since$/);
+  });
+
+  it('counts the memories of a renamed person as changed, until the next backup', async () => {
+    const { services, directory } = await createBackedUpArchive();
+
+    await renameLabel(services, 'person', await getLabelId(services, 'person', 'Edith'), 'Nan');
+    expect(await getStatusLine(services)).toMatch(/1 memory changed since$/);
+
+    await backUpTo(services, directory, { scope: 'changed' });
+    expect(await getStatusLine(services)).toMatch(/all 2 memories$/);
   });
 });
 
