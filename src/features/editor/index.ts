@@ -7,7 +7,6 @@ export { useDraftServices } from './DraftServicesContext';
 export { useAddImages } from './hooks/useAddImages';
 export { useChooseSource } from './hooks/useChooseSource';
 export { useEditMemory } from './hooks/useEditMemory';
-export { useExclusiveMutate } from './hooks/useExclusiveMutate';
 export { useLeaveDraft } from './hooks/useLeaveDraft';
 export { useRecentPeople } from './hooks/useRecentPeople';
 export { DetailsScreen } from './screens/DetailsScreen';

@@ -1,7 +1,16 @@
-export * from './components';
+export { LabelRow } from './components/LabelRow';
+export { MemoryCover } from './components/MemoryCover';
+export { MemoryGrid } from './components/MemoryGrid';
+export { MemoryGridSkeleton } from './components/MemoryGridSkeleton';
+export { MemoryTileRow } from './components/MemoryTileRow';
+export { PagedListFooter } from './components/PagedListFooter';
+export { useExampleId } from './hooks/useExampleId';
 export { useLabel, useLabels } from './hooks/useLabels';
 export { useMemories } from './hooks/useMemories';
 export { useMemory } from './hooks/useMemory';
 export { useMemoryCount } from './hooks/useMemoryCount';
+export { useRevealMemory } from './hooks/useRevealMemory';
+export { useTileLayout, type TileLayout } from './hooks/useTileLayout';
 export { LabelActionSheets } from './labelActions/LabelActionSheets';
 export { useLabelActions } from './labelActions/useLabelActions';
+export { formatMemoryCaption } from './utils/formatMemoryCaption';

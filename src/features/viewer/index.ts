@@ -1,3 +1,3 @@
-export { ViewerFallback } from './components/ViewerFallback';
+export { ViewerPlaceholder } from './components/ViewerPlaceholder';
 export { ViewerHeader } from './components/ViewerHeader';
 export { ViewerScreen } from './screens/ViewerScreen';

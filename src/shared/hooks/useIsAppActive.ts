@@ -1,15 +1,11 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToAppState } from '../utils/subscribeToAppState';
 
 export function useIsAppActive(): boolean {
   const [isActive, setIsActive] = useState(true);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setIsActive(state === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => subscribeToAppState((appState) => setIsActive(appState === 'active')), []);
 
   return isActive;
 }

@@ -9,6 +9,8 @@ const LARGE_TEXT_COLUMN_WIDTH = 360;
 interface Layout {
   isTablet: boolean;
   isLandscape: boolean;
+  /** True on a phone in landscape. */
+  isShortWindow: boolean;
   isLargeText: boolean;
   /** Number of memory tiles in one row of a pane that is `paneWidth` points wide. */
   getColumnCount: (paneWidth: number) => number;
@@ -18,6 +20,8 @@ export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   // The short edge decides, so that a phone in landscape is not a tablet.
   const isTablet = Math.min(width, height) >= MIN_TABLET_SHORT_EDGE;
+  const isLandscape = width > height;
+  const isShortWindow = isLandscape && !isTablet;
   const isLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
 
   function getColumnCount(paneWidth: number): number {
@@ -26,5 +30,5 @@ export function useLayout(): Layout {
     return isTablet ? clamp(columnCount, 4, 6) : clamp(columnCount, 2, 4);
   }
 
-  return { isTablet, isLandscape: width > height, isLargeText, getColumnCount };
+  return { isTablet, isLandscape, isShortWindow, isLargeText, getColumnCount };
 }

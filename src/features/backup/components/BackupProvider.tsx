@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToAppState } from '@/shared/utils/subscribeToAppState';
 
 import { BackupContext, type BackupContextValue } from '../BackupContext';
 import { createTask } from '../services/createTask';
@@ -23,11 +24,11 @@ export function BackupProvider({ services, children }: BackupProviderProps): Rea
   useEffect(() => {
     if (!services.externalStorage.isAccessPersistent) return;
     const automaticBackup = startAutomaticBackup(services, context.backupTask);
-    const subscription = AppState.addEventListener('change', (appState) => {
+    const unsubscribe = subscribeToAppState((appState) => {
       if (appState === 'active') automaticBackup.handleForeground();
     });
     return () => {
-      subscription.remove();
+      unsubscribe();
       automaticBackup.stop();
     };
   }, [services, context]);

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Screen } from '@/shared/components/Screen';
+import { ScrollPage } from '@/shared/components/ScrollPage';
 import { Skeleton } from '@/shared/components/Skeleton';
 import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { backupStrings } from '@/shared/strings/backup';
@@ -11,7 +12,6 @@ import { commonStrings } from '@/shared/strings/common';
 import { radii, spacing } from '@/shared/theme/tokens';
 
 import { BackupCard } from '../components/BackupCard';
-import { BackupPage } from '../components/BackupPage';
 import { BackupRows } from '../components/BackupRows';
 import { useBackupFlow } from '../hooks/useBackupFlow';
 import { useBackupStatus } from '../hooks/useBackupStatus';
@@ -26,7 +26,7 @@ export function BackupScreen({ isFromGallery }: { isFromGallery: boolean }): Rea
       {error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <BackupPage title={backupStrings.title} footnote={backupStrings.footnote}>
+        <ScrollPage title={backupStrings.title} footnote={backupStrings.footnote}>
           {status ? (
             <>
               <BackupCard status={status} flow={flow} />
@@ -39,7 +39,7 @@ export function BackupScreen({ isFromGallery }: { isFromGallery: boolean }): Rea
               <Skeleton width="70%" />
             </SkeletonGroup>
           )}
-        </BackupPage>
+        </ScrollPage>
       )}
     </Screen>
   );

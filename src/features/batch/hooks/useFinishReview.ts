@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 
 import { countUnprotectedMemories } from '@/features/backup/services/countUnprotectedMemories';
-import { useExclusiveMutate } from '@/features/editor';
 import { useServices } from '@/lib/services/ServicesContext';
 import type { Services } from '@/lib/services/types';
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { batchStrings } from '@/shared/strings/batch';
 
 const strings = batchStrings.review;

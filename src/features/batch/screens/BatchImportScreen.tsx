@@ -3,17 +3,13 @@ import { uniq } from 'es-toolkit';
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import {
-  PhotoChooser,
-  useChooseSource,
-  useDraftServices,
-  useExclusiveMutate,
-} from '@/features/editor';
+import { PhotoChooser, useChooseSource, useDraftServices } from '@/features/editor';
 import { showMessage } from '@/lib/services/alerts';
 import type { PickedPhoto } from '@/lib/services/photoLibrary';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { ProgressOverlay } from '@/shared/components/ProgressOverlay';
 import { Screen } from '@/shared/components/Screen';
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { batchStrings } from '@/shared/strings/batch';
 import { commonStrings } from '@/shared/strings/common';

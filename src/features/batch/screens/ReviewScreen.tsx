@@ -48,7 +48,7 @@ export function ReviewScreen({
     listReviewMemories(services, memoryIds, offset ?? 0),
   );
 
-  function renderFallback(): ReactElement {
+  function renderPlaceholder(): ReactElement {
     if (error) return <ErrorState error={error} onRetry={retry} />;
     if (!memories) return <ReviewItemSkeleton width={itemWidth} />;
     return <EmptyState icon={Images} title={strings.emptyTitle} message={strings.emptyMessage} />;
@@ -72,7 +72,7 @@ export function ReviewScreen({
               {strings.formatIntroduction(memoryIds.length)}
             </AppText>
           }
-          ListEmptyComponent={renderFallback()}
+          ListEmptyComponent={renderPlaceholder()}
           onEndReached={loadNextPage}
           renderScrollComponent={ReviewScrollView}
           keyboardShouldPersistTaps="handled"

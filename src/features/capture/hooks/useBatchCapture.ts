@@ -9,13 +9,8 @@ import {
   type BatchSaves,
 } from '@/features/batch';
 import { getReviewRoute } from '@/features/batch/utils/getReviewRoute';
-import {
-  startDraft,
-  updateDraftDetails,
-  useDraftServices,
-  useExclusiveMutate,
-  type Draft,
-} from '@/features/editor';
+import { startDraft, updateDraftDetails, useDraftServices, type Draft } from '@/features/editor';
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { useToast } from '@/shared/hooks/useToast';
 
 export interface BatchCapture {

@@ -3,8 +3,8 @@ import { noop } from 'es-toolkit';
 import type { CameraView } from 'expo-camera';
 import { useState } from 'react';
 
-import { useExclusiveMutate } from '@/features/editor';
 import { useServices } from '@/lib/services/ServicesContext';
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { playLightHaptic } from '@/shared/utils/haptics';
 
 import { takePicture } from '../utils/takePicture';

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRouter, type Href } from 'expo-router';
 
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
+
 import { useDraftServices } from '../DraftServicesContext';
 import { startDraft } from '../services/startDraft';
-import { useExclusiveMutate } from './useExclusiveMutate';
 
 type ImageSource = 'camera' | 'library';
 

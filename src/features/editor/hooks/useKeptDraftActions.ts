@@ -4,13 +4,13 @@ import { useRouter } from 'expo-router';
 
 import { EMPTY_DETAILS } from '@/features/memories/schema';
 import { confirmAction } from '@/lib/services/alerts';
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { editorStrings } from '@/shared/strings/editor';
 
 import { useDraftServices } from '../DraftServicesContext';
 import { discardDraft } from '../services/discardDraft';
 import { resumeDraft } from '../services/startDraft';
 import type { Draft, DraftServices } from '../types';
-import { useExclusiveMutate } from './useExclusiveMutate';
 
 interface KeptDraftActions {
   continueDraft: (draftId: string) => void;

@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToAppState } from '@/shared/utils/subscribeToAppState';
 
 /** Calls `onForeground` each time that the user returns to the app. */
 export function useOnForeground(onForeground: () => void): void {
   const handleForeground = useEffectEvent(onForeground);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') handleForeground();
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(
+    () =>
+      subscribeToAppState((appState) => {
+        if (appState === 'active') handleForeground();
+      }),
+    [],
+  );
 }

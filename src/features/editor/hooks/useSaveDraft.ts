@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { useRevealMemory } from '@/features/memories';
 import { showError } from '@/lib/services/alerts';
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { useToast } from '@/shared/hooks/useToast';
 import { editorStrings } from '@/shared/strings/editor';
@@ -12,7 +13,6 @@ import { useDraftServices } from '../DraftServicesContext';
 import { findDraft } from '../services/draftStore';
 import { saveDraft } from '../services/saveDraft';
 import type { Draft, Progress } from '../types';
-import { useExclusiveMutate } from './useExclusiveMutate';
 
 interface DraftSave {
   isSaving: boolean;

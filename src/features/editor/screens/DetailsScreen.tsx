@@ -3,20 +3,20 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/shared/components/Button';
+import { FormLayout } from '@/shared/components/FormLayout';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Notice } from '@/shared/components/Notice';
 import { PillButton } from '@/shared/components/PillButton';
 import { Screen } from '@/shared/components/Screen';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { editorStrings } from '@/shared/strings/editor';
 import { getErrorMessage } from '@/shared/utils/errors';
 
 import { DetailsFields } from '../components/details/DetailsFields';
-import { FormLayout } from '../components/details/FormLayout';
 import { DraftGuard } from '../components/DraftGuard';
 import { PhotoProgressOverlay } from '../components/PhotoProgressOverlay';
 import { useDetailsForm } from '../hooks/useDetailsForm';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useLeaveDraft } from '../hooks/useLeaveDraft';
 import { useSaveDraft } from '../hooks/useSaveDraft';
 import type { Draft } from '../types';
@@ -29,7 +29,7 @@ export function DetailsScreen({ draftId }: { draftId: string }): ReactNode {
 
 function DetailsForm({ draft }: { draft: Draft }): ReactNode {
   const router = useRouter();
-  const isShortWindow = useIsShortWindow();
+  const { isShortWindow } = useLayout();
   const isEdit = draft.before !== null;
   const saveLabel = isEdit ? strings.saveChanges : strings.saveNew;
   const { isSaving, progress, saveError, startSave } = useSaveDraft(draft);

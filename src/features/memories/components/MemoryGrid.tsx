@@ -13,7 +13,7 @@ import type { MemorySummary } from '../types';
 import { MemoryGridSkeleton } from './MemoryGridSkeleton';
 import { MemoryTileRow, type MemoryTileRowProps } from './MemoryTileRow';
 import { PagedListFooter } from './PagedListFooter';
-import { useGridScrollAnchor } from './useGridScrollAnchor';
+import { useGridScrollAnchor } from '../hooks/useGridScrollAnchor';
 
 interface MemoryGridProps extends Omit<MemoryTileRowProps, 'memories'> {
   list: PagedList<MemorySummary>;

@@ -6,7 +6,7 @@ import { Skeleton } from '@/shared/components/Skeleton';
 import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { radii, spacing } from '@/shared/theme/tokens';
 
-import type { TileLayout } from './useTileLayout';
+import type { TileLayout } from '../hooks/useTileLayout';
 
 const ROW_COUNT = 3;
 

@@ -10,10 +10,10 @@ import { memoryTileStrings } from '@/shared/strings/memoryTile';
 import { spacing } from '@/shared/theme/tokens';
 
 import type { MemorySummary } from '../types';
-import { formatCaptionDate, formatMemoryCaption } from './formatMemoryCaption';
+import { formatCaptionDate, formatMemoryCaption } from '../utils/formatMemoryCaption';
 import { MemoryCover } from './MemoryCover';
 import { TileMark } from './TileMark';
-import type { TileLayout } from './useTileLayout';
+import type { TileLayout } from '../hooks/useTileLayout';
 
 /** A narrower tile has a smaller title and omits the occasion. */
 const MIN_FULL_TILE_WIDTH = 120;

@@ -5,7 +5,7 @@ import { spacing } from '@/shared/theme/tokens';
 
 import type { MemorySummary } from '../types';
 import { MemoryTile } from './MemoryTile';
-import type { TileLayout } from './useTileLayout';
+import type { TileLayout } from '../hooks/useTileLayout';
 
 export interface MemoryTileRowProps {
   /** At most `layout.columnCount` memories. */

@@ -3,14 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
-import { Avatar } from '@/shared/components/Avatar';
-import { ListRow } from '@/shared/components/ListRow';
 import { SearchField } from '@/shared/components/SearchField';
-import { commonStrings } from '@/shared/strings/common';
 import { labelActionStrings } from '@/shared/strings/labelActions';
 import { spacing } from '@/shared/theme/tokens';
 import { matchesNameFilter } from '@/shared/utils/matchesNameFilter';
 
+import { LabelRow } from '../components/LabelRow';
 import type { LabelKind, LabelSummary } from '../types';
 
 interface MergeTargetListProps {
@@ -34,13 +32,7 @@ export function MergeTargetList({ kind, targets, onSelect }: MergeTargetListProp
         data={targets.filter(({ name }) => matchesNameFilter(name, filterText))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ListRow
-            title={item.name}
-            titleVariant="itemTitle"
-            subtitle={commonStrings.formatMemoryCount(item.memoryCount)}
-            leading={kind === 'person' && <Avatar name={item.name} />}
-            onPress={() => onSelect(item)}
-          />
+          <LabelRow kind={kind} label={item} onPress={() => onSelect(item)} />
         )}
         ListEmptyComponent={
           <AppText color="textSecondary" align="center" style={styles.emptyMessage}>

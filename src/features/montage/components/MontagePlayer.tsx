@@ -35,7 +35,7 @@ export function MontagePlayer({
   onEndReached,
   onClose,
 }: MontagePlayerProps): ReactNode {
-  const { isLandscape, isTablet } = useLayout();
+  const { isShortWindow } = useLayout();
   const [seconds, setSeconds] = useState(useSetting('montageSeconds'));
   const [isSpeedVisible, setIsSpeedVisible] = useState(false);
   const playback = usePlayback({ slideCount: slides.length, seconds, isSuspended: isSpeedVisible });
@@ -43,7 +43,6 @@ export function MontagePlayer({
   const slide = slides[slideIndex];
   const { memoryDate } = slide.memory;
   const position = commonStrings.formatPosition(slideIndex + 1, totalSlideCount);
-  const isSideBySide = isLandscape && !isTablet;
   const isNearEnd = slides.length - slideIndex < MIN_REMAINING_SLIDE_COUNT;
   const loadMoreSlides = useEffectEvent(onEndReached);
 
@@ -58,9 +57,9 @@ export function MontagePlayer({
         <ProgressBar progress={(slideIndex + 1) / totalSlideCount} label={position} />
       </View>
       <ViewerHeader title={title} subtitle={position} onClose={onClose} />
-      <View style={[styles.body, isSideBySide && styles.sideBySide]}>
+      <View style={[styles.body, isShortWindow && styles.sideBySide]}>
         <MontageStage slide={slide} nextSlide={slides.at(slideIndex + 1)} playback={playback} />
-        <View style={[styles.footer, isSideBySide && styles.sideFooter]}>
+        <View style={[styles.footer, isShortWindow && styles.sideFooter]}>
           <View style={styles.caption}>
             <AppText
               variant="headline"

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useMemoryCount } from '@/features/memories';
 import type { MemoryCursor } from '@/features/memories/tables/memorySelection';
 import type { MemoryQuery } from '@/features/memories/types';
-import { ViewerFallback } from '@/features/viewer';
+import { ViewerPlaceholder } from '@/features/viewer';
 import { usePagedArchiveQuery } from '@/lib/query/usePagedArchiveQuery';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Screen } from '@/shared/components/Screen';
@@ -44,7 +44,7 @@ export function MontageScreen({ query, title }: MontageScreenProps): ReactNode {
             onClose={goBack}
           />
         ) : (
-          <ViewerFallback
+          <ViewerPlaceholder
             title={title}
             isLoading={!slides}
             error={error}
@@ -56,7 +56,7 @@ export function MontageScreen({ query, title }: MontageScreenProps): ReactNode {
               title={montageStrings.emptyTitle}
               message={montageStrings.emptyMessage}
             />
-          </ViewerFallback>
+          </ViewerPlaceholder>
         )}
       </Screen>
     </ImmersiveThemeProvider>

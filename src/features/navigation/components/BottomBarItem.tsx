@@ -22,8 +22,7 @@ export function BottomBarItem({
   ...pressableProps
 }: BottomBarItemProps): ReactNode {
   const styles = useStyles(themedStyles);
-  const { isLandscape, isTablet } = useLayout();
-  const isInline = isLandscape && !isTablet;
+  const { isShortWindow } = useLayout();
   const color = isSelected === false ? 'textSecondary' : 'textPrimary';
 
   return (
@@ -33,12 +32,12 @@ export function BottomBarItem({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       {...pressableProps}
-      style={[styles.item, isInline && styles.inlineItem]}
+      style={[styles.item, isShortWindow && styles.inlineItem]}
     >
       <View
         style={[
           styles.indicator,
-          isInline && styles.inlineIndicator,
+          isShortWindow && styles.inlineIndicator,
           isSelected && styles.selectedIndicator,
         ]}
       >

@@ -3,13 +3,10 @@ import { xorBy } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { useLabels } from '@/features/memories';
+import { LabelRow, useLabels } from '@/features/memories';
 import type { Label, LabelKind, LabelSummary } from '@/features/memories/types';
-import { Avatar } from '@/shared/components/Avatar';
 import { Icon } from '@/shared/components/Icon';
-import { ListRow } from '@/shared/components/ListRow';
 import { SearchField } from '@/shared/components/SearchField';
-import { commonStrings } from '@/shared/strings/common';
 import { searchStrings } from '@/shared/strings/search';
 import { matchesNameFilter } from '@/shared/utils/matchesNameFilter';
 
@@ -27,16 +24,15 @@ export function LabelOptions({ kind, selectedLabels, onChange }: LabelOptionsPro
   const { fieldLabel, empty } = searchStrings.filters[kind];
   const usedLabels = labels.data?.filter(({ memoryCount }) => memoryCount > 0) ?? [];
 
-  function renderOption({ id, name, memoryCount }: LabelSummary): ReactElement {
+  function renderOption(option: LabelSummary): ReactElement {
+    const { id, name } = option;
     const isSelected = selectedLabels.some((label) => label.id === id);
     return (
-      <ListRow
+      <LabelRow
+        kind={kind}
+        label={option}
         role="checkbox"
         aria-checked={isSelected}
-        title={name}
-        titleVariant="itemTitle"
-        subtitle={commonStrings.formatMemoryCount(memoryCount)}
-        leading={kind === 'person' && <Avatar name={name} />}
         accessory={isSelected && <Icon icon={Check} />}
         onPress={() => onChange(xorBy(selectedLabels, [{ id, name }], (label) => label.id))}
       />

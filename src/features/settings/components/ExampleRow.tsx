@@ -1,10 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useRevealMemory } from '@/features/memories';
+import { useExampleId, useRevealMemory } from '@/features/memories';
 import { addExample } from '@/features/memories/services/addExample';
-import { getExampleId } from '@/features/memories/services/getExampleId';
-import { useArchiveQuery } from '@/lib/query/useArchiveQuery';
 import { useServices } from '@/lib/services/ServicesContext';
 import { useSetting } from '@/lib/settings/useSetting';
 import { ListRow } from '@/shared/components/ListRow';
@@ -15,7 +13,7 @@ export function ExampleRow(): ReactNode {
   const services = useServices();
   const revealMemory = useRevealMemory();
   const wasOffered = useSetting('exampleOffered');
-  const { data: exampleId } = useArchiveQuery(['exampleId'], getExampleId);
+  const exampleId = useExampleId();
   const { mutate: showExample, isPending } = useMutation({
     mutationFn: () => addExample(services),
     onSuccess: (memoryId) => revealMemory(memoryId),

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { LargeTitle } from '@/shared/components/LargeTitle';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Screen } from '@/shared/components/Screen';
+import { ScrollPage } from '@/shared/components/ScrollPage';
 import { commonStrings } from '@/shared/strings/common';
-import { spacing } from '@/shared/theme/tokens';
 
 /** A scrolling screen that Settings opens. */
 export function SettingsPage({
@@ -18,14 +16,7 @@ export function SettingsPage({
   return (
     <Screen isReadableWidth>
       <NavigationBar backLabel={commonStrings.tabs.settings} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <LargeTitle title={title} />
-        {children}
-      </ScrollView>
+      <ScrollPage title={title}>{children}</ScrollPage>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.page, paddingBottom: spacing.xl },
-});

@@ -26,7 +26,7 @@ export function LabelsScreen({ kind }: { kind: ManagedLabelKind }): ReactNode {
   const actions = useLabelActions(kind);
   const { title, emptyTitle, emptyMessage } = settingsStrings.labels[kind];
 
-  function renderFallback(): ReactElement {
+  function renderPlaceholder(): ReactElement {
     if (error) return <ErrorState error={error} onRetry={retry} />;
     if (!labels) return <RowSkeletons />;
     return (
@@ -51,7 +51,7 @@ export function LabelsScreen({ kind }: { kind: ManagedLabelKind }): ReactNode {
           />
         )}
         ListHeaderComponent={<LargeTitle title={title} />}
-        ListEmptyComponent={renderFallback()}
+        ListEmptyComponent={renderPlaceholder()}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />

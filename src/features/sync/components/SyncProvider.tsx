@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+
+import { subscribeToAppState } from '@/shared/utils/subscribeToAppState';
 
 import { confirmUnknownCloud } from '../engine/confirmUnknownCloud';
 import { createSyncEngine } from '../engine/createSyncEngine';
@@ -28,11 +29,11 @@ export function SyncProvider({ services, children }: SyncProviderProps): ReactNo
 
   useEffect(() => {
     const scheduler = startSyncScheduler(services, engine);
-    const subscription = AppState.addEventListener('change', (appState) =>
+    const unsubscribe = subscribeToAppState((appState) =>
       scheduler.setForeground(appState !== 'background'),
     );
     return () => {
-      subscription.remove();
+      unsubscribe();
       scheduler.stop();
     };
   }, [services, engine]);

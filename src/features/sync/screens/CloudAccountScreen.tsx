@@ -1,15 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '@/shared/components/AppText';
-import { LargeTitle } from '@/shared/components/LargeTitle';
 import { ListRow } from '@/shared/components/ListRow';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Screen } from '@/shared/components/Screen';
+import { ScrollPage } from '@/shared/components/ScrollPage';
 import { commonStrings } from '@/shared/strings/common';
 import { syncStrings } from '@/shared/strings/sync';
-import { spacing } from '@/shared/theme/tokens';
 
 import { SyncStatusCard } from '../components/SyncStatusCard';
 import { WebDavAccountRows } from '../components/WebDavAccountRows';
@@ -27,8 +24,10 @@ export function CloudAccountScreen(): ReactNode {
   return (
     <Screen isReadableWidth>
       <NavigationBar backLabel={commonStrings.tabs.settings} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <LargeTitle title={account ? TITLES[account.provider] : syncStrings.cloudAccount} />
+      <ScrollPage
+        title={account ? TITLES[account.provider] : syncStrings.cloudAccount}
+        footnote={syncStrings.account.footnote}
+      >
         <SyncStatusCard />
         {account?.provider === 'webdav' ? (
           <WebDavAccountRows account={account} />
@@ -40,15 +39,7 @@ export function CloudAccountScreen(): ReactNode {
             onPress={() => router.push('/settings/webdav')}
           />
         )}
-        <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-          {syncStrings.account.footnote}
-        </AppText>
-      </ScrollView>
+      </ScrollPage>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.page, paddingBottom: spacing.xl },
-  footnote: { marginTop: spacing.md },
-});

@@ -25,7 +25,6 @@ interface ImageViewerProps {
 }
 
 export function ImageViewer({ images, initialImageId, onClose }: ImageViewerProps): ReactNode {
-  const { isLandscape, isTablet } = useLayout();
   const galleryRef = useRef<GalleryRefType>(null);
   const [requestedIndex, setRequestedIndex] = useState(
     images.findIndex(({ id }) => id === initialImageId),
@@ -34,7 +33,7 @@ export function ImageViewer({ images, initialImageId, onClose }: ImageViewerProp
   const selectedIndex = clamp(requestedIndex, 0, images.length - 1);
   const image = images[selectedIndex];
   // On a rotated phone the image takes the whole height, and only the buttons lie over it.
-  const isFullHeight = isLandscape && !isTablet;
+  const { isShortWindow } = useLayout();
   const titles = {
     title: commonStrings.roles[image.role],
     subtitle: commonStrings.formatPosition(selectedIndex + 1, images.length),
@@ -48,8 +47,8 @@ export function ImageViewer({ images, initialImageId, onClose }: ImageViewerProp
 
   return (
     <>
-      <View style={isFullHeight && styles.floatingHeader}>
-        <ViewerHeader {...(!isFullHeight && titles)} onClose={onClose}>
+      <View style={isShortWindow && styles.floatingHeader}>
+        <ViewerHeader {...(!isShortWindow && titles)} onClose={onClose}>
           <IconButton
             icon={isMagnified ? ZoomOut : ZoomIn}
             label={isMagnified ? viewerStrings.zoomOut : viewerStrings.zoomIn}
@@ -72,7 +71,7 @@ export function ImageViewer({ images, initialImageId, onClose }: ImageViewerProp
           />
         )}
       </View>
-      {!isFullHeight && images.length > 1 && (
+      {!isShortWindow && images.length > 1 && (
         <View style={styles.strip}>
           <ImageStrip images={images} selectedId={image.id} size={48} onSelect={selectImage} />
         </View>

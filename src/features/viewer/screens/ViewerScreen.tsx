@@ -9,7 +9,7 @@ import { viewerStrings } from '@/shared/strings/viewer';
 import { ImmersiveThemeProvider } from '@/shared/theme/ImmersiveThemeProvider';
 
 import { ImageViewer } from '../components/ImageViewer';
-import { ViewerFallback } from '../components/ViewerFallback';
+import { ViewerPlaceholder } from '../components/ViewerPlaceholder';
 
 interface ViewerScreenProps {
   memoryId: string;
@@ -26,13 +26,13 @@ export function ViewerScreen({ memoryId, imageId }: ViewerScreenProps): ReactNod
         {memory?.images.length ? (
           <ImageViewer images={memory.images} initialImageId={imageId} onClose={goBack} />
         ) : (
-          <ViewerFallback isLoading={isPending} error={error} onRetry={refetch} onClose={goBack}>
+          <ViewerPlaceholder isLoading={isPending} error={error} onRetry={refetch} onClose={goBack}>
             <EmptyState
               icon={ImageOff}
               title={viewerStrings.missingTitle}
               message={viewerStrings.missingMessage}
             />
-          </ViewerFallback>
+          </ViewerPlaceholder>
         )}
       </Screen>
     </ImmersiveThemeProvider>

@@ -8,11 +8,11 @@ import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { Notice } from '@/shared/components/Notice';
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { useToast } from '@/shared/hooks/useToast';
 import { editorStrings } from '@/shared/strings/editor';
 import { spacing } from '@/shared/theme/tokens';
 
-import { useExclusiveMutate } from '../../hooks/useExclusiveMutate';
 import { usePermittedPhotos } from '../../hooks/usePermittedPhotos';
 import { PhotoGrid } from './PhotoGrid';
 

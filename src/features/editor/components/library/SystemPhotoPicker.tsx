@@ -5,10 +5,10 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { PickedPhoto } from '@/lib/services/photoLibrary';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { editorStrings } from '@/shared/strings/editor';
 
 import { useDraftServices } from '../../DraftServicesContext';
-import { useExclusiveMutate } from '../../hooks/useExclusiveMutate';
 import { pickPhotos } from '../../services/pickPhotos';
 
 const strings = editorStrings.library;

@@ -10,11 +10,11 @@ import { FieldError } from '@/shared/components/FieldError';
 import { PillButton } from '@/shared/components/PillButton';
 import { SegmentedTabs } from '@/shared/components/SegmentedTabs';
 import { Sheet } from '@/shared/components/Sheet';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { commonStrings } from '@/shared/strings/common';
 import { pickerStrings } from '@/shared/strings/pickers';
 import { spacing } from '@/shared/theme/tokens';
 
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useToday } from '../../hooks/useToday';
 import {
   createPickerState,
@@ -47,7 +47,7 @@ export function DatePickerSheet({
   onCancel,
 }: DatePickerSheetProps): ReactNode {
   const today = useToday();
-  const isShortWindow = useIsShortWindow();
+  const { isShortWindow } = useLayout();
   const [editedState, setEditedState] = useState<DatePickerState | null>(null);
   const state = editedState ?? createPickerState(date, today);
   const pickedDate = getPickedDate(state);

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLabels } from '@/features/memories';
+import { LabelRow, useLabels } from '@/features/memories';
 import type { LabelKind, LabelSummary } from '@/features/memories/types';
 import { AppText } from '@/shared/components/AppText';
 import { Avatar } from '@/shared/components/Avatar';
@@ -102,15 +102,14 @@ function LabelOption({ kind, label, isSelected, onPress }: LabelOptionProps): Re
     label.memoryCount > 0 ? commonStrings.formatMemoryCount(label.memoryCount) : undefined;
 
   return (
-    <ListRow
+    <LabelRow
+      kind={kind}
+      label={label}
       role={kind === 'occasion' ? 'radio' : 'checkbox'}
       aria-label={label.name}
       aria-checked={isSelected}
-      title={label.name}
-      titleVariant="itemTitle"
       subtitle={isPerson ? countText : undefined}
       value={isPerson ? undefined : countText}
-      leading={isPerson && <Avatar name={label.name} />}
       accessory={isSelected && <Icon icon={Check} />}
       onPress={onPress}
     />

@@ -6,11 +6,11 @@ import { PillButton } from '@/shared/components/PillButton';
 import { RemovableChip } from '@/shared/components/RemovableChip';
 import { SearchField } from '@/shared/components/SearchField';
 import { Sheet } from '@/shared/components/Sheet';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { commonStrings } from '@/shared/strings/common';
 import { pickerStrings } from '@/shared/strings/pickers';
 import { spacing } from '@/shared/theme/tokens';
 
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useLabelSelection } from '../../hooks/useLabelSelection';
 import type { LabelField } from '../../types';
 import { findName, LABEL_KINDS, removeName } from '../../utils/labelSelection';
@@ -40,7 +40,7 @@ export function LabelPickerSheet({
   const kind = LABEL_KINDS[field];
   const selection = useLabelSelection(kind, names);
   const { selectedNames, completedNames, typedName, nameError } = selection;
-  const isShortWindow = useIsShortWindow();
+  const { isShortWindow } = useLayout();
   const isSingleChoice = kind === 'occasion';
 
   function selectNames(nextNames: string[]): void {

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { commonStrings } from '@/shared/strings/common';
 
 import type { MemorySummary } from '../types';
-import { formatMemoryDate } from '../utils/memoryDate';
+import { formatMemoryDate } from './memoryDate';
 
 export function formatCaptionDate(memoryDate: string | null): string {
   return memoryDate ? formatMemoryDate(memoryDate, 'short') : commonStrings.dateUnknown;

@@ -8,7 +8,7 @@ import { radii } from '@/shared/theme/tokens';
 
 import { ViewerHeader } from './ViewerHeader';
 
-interface ViewerFallbackProps {
+interface ViewerPlaceholderProps {
   title?: string;
   isLoading: boolean;
   error: Error | null;
@@ -19,14 +19,14 @@ interface ViewerFallbackProps {
 }
 
 /** What a full-screen view shows while it has no image: loading, an error, or its empty state. */
-export function ViewerFallback({
+export function ViewerPlaceholder({
   title,
   isLoading,
   error,
   onRetry,
   onClose,
   children,
-}: ViewerFallbackProps): ReactNode {
+}: ViewerPlaceholderProps): ReactNode {
   return (
     <>
       <ViewerHeader title={title} onClose={onClose} />

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useElementSize } from '@/shared/hooks/useElementSize';
-import { createThemedStyles, useStyles } from '@/shared/theme/themedStyles';
-import { sizes, spacing } from '@/shared/theme/tokens';
+import { useElementSize } from '../hooks/useElementSize';
+import { createThemedStyles, useStyles } from '../theme/themedStyles';
+import { sizes, spacing } from '../theme/tokens';
 
 /** Room under the caret for the field's edge and an error message. */
 const CARET_CLEARANCE = 56;
