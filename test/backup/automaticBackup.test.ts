@@ -19,7 +19,7 @@ import {
   findFiles,
 } from './backupFixtures';
 
-const QUIET_PERIOD_MS = 5;
+const DEBOUNCE_DELAY_MS = 5;
 let automaticBackup;
 
 afterEach(() => automaticBackup?.stop());
@@ -34,7 +34,7 @@ async function createRememberedBackup() {
 function startTask(services) {
   const task = createTask(services);
   jest.spyOn(task, 'run');
-  automaticBackup = startAutomaticBackup(services, task, QUIET_PERIOD_MS);
+  automaticBackup = startAutomaticBackup(services, task, DEBOUNCE_DELAY_MS);
   return task;
 }
 
@@ -99,7 +99,7 @@ describe('automatic backup', () => {
     await addMemory(services, 'Drawing');
     const task = startTask(services);
     await waitForRun(task);
-    await delay(20 * QUIET_PERIOD_MS);
+    await delay(20 * DEBOUNCE_DELAY_MS);
     expect(task.run).toHaveBeenCalledTimes(1);
 
     fs.renameSync(`${rootPath} disconnected`, rootPath);
@@ -117,7 +117,7 @@ describe('automatic backup', () => {
     const backup = task.run((options) => backUpTo(services, directory, options));
     task.cancel();
     await backup;
-    await delay(20 * QUIET_PERIOD_MS);
+    await delay(20 * DEBOUNCE_DELAY_MS);
 
     expect(task.run).toHaveBeenCalledTimes(1);
   });
@@ -128,7 +128,7 @@ describe('automatic backup', () => {
     const task = startTask(services);
 
     await addMemory(services, 'Drawing');
-    await delay(20 * QUIET_PERIOD_MS);
+    await delay(20 * DEBOUNCE_DELAY_MS);
 
     expect(task.run).not.toHaveBeenCalled();
   });

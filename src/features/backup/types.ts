@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { Services } from '@/lib/services/types';
+import type { Progress } from '@/shared/utils/progress';
 
 import type { BackupServices } from './externalStorage';
 import type {
@@ -32,15 +33,12 @@ export interface IndexEntry extends Pick<MemoryDocument, 'details' | 'relativePa
   images: { role: DocumentImage['role']; originalName: string; displayedName: string }[];
 }
 
-export interface Progress {
-  completedCount: number;
-  /** Null while the total is unknown. */
-  totalCount: number | null;
-}
+/** `totalCount` is null while the total is unknown. */
+export type TaskProgress = Progress | { completedCount: number; totalCount: null };
 
 export interface TaskOptions {
   signal?: AbortSignal;
-  onProgress?: (progress: Progress) => void;
+  onProgress?: (progress: TaskProgress) => void;
 }
 
 type ProblemReason =

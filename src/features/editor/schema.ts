@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { idSchema } from '@/features/images/schema';
 import { memoryDetailsSchema, memoryImageSchema } from '@/features/memories/schema';
 
+/** The details that are chosen in a picker, in display order. */
+export const PICKER_FIELDS = ['senders', 'recipients', 'occasion', 'memoryDate', 'tags'] as const;
+
 const draftContentSchema = z.object({
   details: memoryDetailsSchema,
   images: z.array(memoryImageSchema),

@@ -5,7 +5,7 @@ import type { MemoryDetails } from '@/features/memories/types';
 import type { PersistedStore } from '@/lib/persistedStore';
 import type { Services } from '@/lib/services/types';
 
-import type { draftSchema, draftStateSchema } from './schema';
+import type { draftSchema, draftStateSchema, PICKER_FIELDS } from './schema';
 
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftState = z.infer<typeof draftStateSchema>;
@@ -23,13 +23,6 @@ export interface DraftServices extends Services {
   drafts: DraftStore;
 }
 
-export interface Progress {
-  completedCount: number;
-  totalCount: number;
-}
-
-export type ProgressListener = (progress: Progress) => void;
-
 export interface ImportFailure {
   fileName: string | null;
   error: unknown;
@@ -42,9 +35,9 @@ export interface ImportResult {
   overLimitCount: number;
 }
 
-/** The fields of MemoryDetails that hold names of labels. */
-export type LabelField = 'senders' | 'recipients' | 'tags' | 'occasion';
+export type PickerField = (typeof PICKER_FIELDS)[number];
 
-export type PickerField = LabelField | 'memoryDate';
+/** The fields of MemoryDetails that hold names of labels. */
+export type LabelField = Exclude<PickerField, 'memoryDate'>;
 
 export type DetailErrors = Partial<Record<keyof MemoryDetails, string>>;

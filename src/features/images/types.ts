@@ -17,6 +17,9 @@ export type Point = Corners[number];
 export type Rotation = ImageEdits['rotation'];
 export type Adjustments = Pick<ImageEdits, 'brightness' | 'contrast' | 'warmth'>;
 
+/** Identifies the copies of an image: they are named by its id and its edits. */
+export type ImageVersion = Pick<EditedImage, 'id' | 'edits'>;
+
 /** The JPEG copies that are made from an original. A preview is what Edit Images draws. */
 export type ImageResolution = 'thumbnail' | 'preview' | 'rendered';
 

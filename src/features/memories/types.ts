@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 
+import type { labelKindSchema } from './records/schema';
 import type { memoryDetailsSchema, memoryImageSchema, memoryQuerySchema } from './schema';
 
-export type LabelKind = 'person' | 'tag' | 'occasion';
+export type LabelKind = z.infer<typeof labelKindSchema>;
 export type PersonDirection = 'sender' | 'recipient';
 type OcrStatus = 'pending' | 'done' | 'failed' | 'none';
 export type SyncState = 'local' | 'queued' | 'synced' | 'conflict';

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import type { KeyValueStorage } from '@/lib/persistedStore';
 import type { Services } from '@/lib/services/types';
+import type { Progress } from '@/shared/utils/progress';
 
 import type { settingsRecordSchema, syncRecordSchema, webDavAccountSchema } from './schema';
 import type { SyncStore } from './store/types';
@@ -23,10 +24,8 @@ export interface UnavailableStatus {
 export type SyncStatus = { state: 'off' | 'syncing' | 'upToDate' } | UnavailableStatus;
 
 /** Counts memories while uploading, and images while downloading. */
-export interface SyncProgress {
+export interface SyncProgress extends Progress {
   direction: 'upload' | 'download';
-  completedCount: number;
-  totalCount: number;
 }
 
 export interface NetworkMonitor {

@@ -8,11 +8,7 @@ import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 
-const labelColors = {
-  primary: 'onPrimary',
-  secondary: 'textPrimary',
-  destructive: 'error',
-} as const;
+const labelColors = { primary: 'onPrimary', secondary: 'textPrimary' } as const;
 
 interface ButtonProps extends Omit<AppPressableProps, 'children'> {
   label: string;
@@ -20,6 +16,7 @@ interface ButtonProps extends Omit<AppPressableProps, 'children'> {
   icon?: IconComponent;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -27,6 +24,7 @@ export function Button({
   variant = 'primary',
   icon,
   isBusy = false,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...pressableProps
@@ -45,7 +43,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!isBusy && icon && <Icon icon={icon} size={20} color={labelColor} />}
-      <AppText variant="button" color={labelColor} align="center" style={styles.label}>
+      <AppText
+        variant="button"
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </AppPressable>

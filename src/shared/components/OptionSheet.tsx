@@ -7,7 +7,6 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 interface SheetOption extends LabeledAction {
-  subtitle?: string;
   value?: string;
   icon?: IconComponent;
   /** Set it to true or false on every option of a single choice. */
@@ -49,7 +48,6 @@ export function OptionSheet({ visible, title, options, onClose }: OptionSheetPro
             aria-checked={option.isSelected}
             title={option.label}
             titleColor={color}
-            subtitle={option.subtitle}
             value={option.value}
             leading={option.icon && <Icon icon={option.icon} size={20} color={color} />}
             accessory={option.isSelected && <Icon icon={Check} />}

@@ -9,10 +9,9 @@ interface ToggleProps {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Toggle({ label, value, onValueChange, disabled }: ToggleProps): ReactNode {
+export function Toggle({ label, value, onValueChange }: ToggleProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Switch
@@ -20,7 +19,6 @@ export function Toggle({ label, value, onValueChange, disabled }: ToggleProps): 
       accessibilityLabel={label}
       value={value}
       onValueChange={onValueChange}
-      disabled={disabled}
       trackColor={{ false: colors.border, true: colors.switchTrack }}
       ios_backgroundColor={colors.border}
       thumbColor={themeColors.light.surface}

@@ -1,16 +1,11 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-interface ElementSize {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/lib/services/imageCodec';
 
 /** Returns a view's size, which is `estimatedSize` until measured, and its `onLayout` handler. */
-export function useElementSize(
-  estimatedSize: ElementSize,
-): [ElementSize, (event: LayoutChangeEvent) => void] {
-  const [measuredSize, setMeasuredSize] = useState<ElementSize | null>(null);
+export function useElementSize(estimatedSize: Size): [Size, (event: LayoutChangeEvent) => void] {
+  const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
 
   function handleLayout(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;

@@ -40,7 +40,6 @@ export const backupStrings = {
     never: 'None yet',
     formatChecked: (count: number): string => `${formatMemoryCount(count)}, every photo checked`,
     directory: 'Backup folder',
-    change: 'Change',
     automatic: 'Back up automatically',
     automaticHint: 'While the app is open',
     restore: 'Restore from a backup',
@@ -51,8 +50,6 @@ export const backupStrings = {
     onlyOnDevice: 'Only on this device',
     checking: 'Checking…',
     unavailable: 'Could not check your backup',
-    today: 'today',
-    yesterday: 'yesterday',
     formatCurrent: (date: string, count: number): string =>
       `Last backup ${date}, ${formatAllMemories(count)}`,
     formatChanged: (date: string, count: number): string =>
@@ -60,12 +57,12 @@ export const backupStrings = {
   },
   dismissNotice: 'Dismiss backup reminder',
   formatProgress: (completedCount: number, totalCount: number): string =>
-    `${completedCount.toLocaleString('en-GB')} of ${formatMemoryCount(totalCount)}`,
+    `${commonStrings.formatNumber(completedCount)} of ${formatMemoryCount(totalCount)}`,
   keepOpen: 'Keep the app open until this is done.',
   problems: {
     title: 'Needs a look',
     index: 'The list of memories and people',
-    formatMore: (count: number): string => `Show more (${count.toLocaleString('en-GB')})`,
+    formatMore: (count: number): string => `Show more (${commonStrings.formatNumber(count)})`,
     reasons: {
       originalNotOnDevice: 'A photo is not on this device, so it could not be copied.',
       writeFailed: 'Could not be copied and checked.',
@@ -92,7 +89,7 @@ export const backupStrings = {
     formatOversized: (name: string, megabytes: number): string =>
       `A file of details in “${name}” is larger than ${megabytes} MB, so it can’t be part of a backup.`,
     formatNotEnoughSpace: (megabytes: number): string =>
-      `Not enough space on this device. Free up about ${megabytes.toLocaleString('en-GB')} MB, then try again.`,
+      `Not enough space on this device. Free up about ${commonStrings.formatNumber(megabytes)} MB, then try again.`,
   },
   page: {
     undated: 'Date unknown',
@@ -101,8 +98,6 @@ export const backupStrings = {
     tags: 'Tags',
     recognizedText: 'What it says',
     originals: 'Originals',
-    formatSummary: (memoryCount: number, imageCount: number): string =>
-      `${formatMemoryCount(memoryCount)}, ${commonStrings.formatPhotoCount(imageCount)}`,
     hint: 'Open a photo to see it full size. Use your browser’s Find to search.',
     footer:
       'Each memory has its own folder beside this page. To bring them into the app, choose Settings › Backup and restore › Restore from a backup.',

@@ -7,14 +7,6 @@ export const batchStrings = {
   details: {
     open: 'Details',
     title: 'About this keepsake',
-    fields: {
-      senders: commonStrings.from,
-      recipients: commonStrings.to,
-      occasion: 'Occasion',
-      memoryDate: 'Date',
-      tags: 'Tags',
-    },
-    addSender: 'Who is it from?',
     pinHint: 'Keeps it for the next keepsakes',
     formatPin: (label: string): string => `Pin ${label}`,
   },
@@ -46,7 +38,6 @@ export const batchStrings = {
     emptyTitle: 'Nothing to review',
     emptyMessage: 'These memories are no longer in your archive.',
     backupTitle: 'Back up before the paper goes?',
-    backUp: 'Back up now',
     notNow: 'Not now',
     formatIntroduction: (count: number): string =>
       `${count} saved. Have a look before the paper goes.`,

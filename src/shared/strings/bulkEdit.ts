@@ -12,8 +12,6 @@ function formatBackupStatus(notBackedUpCount: number, memoryCount: number): stri
 export const bulkEditStrings = {
   people: 'People',
   peopleTitle: 'Add people',
-  markTreasured: 'Mark as treasured',
-  unmarkTreasured: 'Remove from treasured',
   undone: 'Change undone',
   deleteWarning: 'This is for good, on every device.',
   formatBackupStatus,

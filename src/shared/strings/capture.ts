@@ -16,7 +16,7 @@ export const captureStrings = {
   turnLightOff: 'Turn the light off',
   turnOutline: 'Turn the outline',
   batch: 'Several keepsakes',
-  failedShot: 'That photo didn’t work. Please try again.',
+  captureFailed: 'That photo didn’t work. Please try again.',
   asking: {
     title: 'May we use the camera?',
     message: 'It’s only for photographing your keepsakes.',

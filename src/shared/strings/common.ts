@@ -1,5 +1,17 @@
+function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
+}
+
 function formatCount(count: number, singular: string, plural: string): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+function formatMemoryCount(count: number): string {
+  return formatCount(count, 'memory', 'memories');
+}
+
+function formatPhotoCount(count: number): string {
+  return formatCount(count, 'photo', 'photos');
 }
 
 export const commonStrings = {
@@ -7,16 +19,20 @@ export const commonStrings = {
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
+  change: 'Change',
   clearText: 'Clear text',
   close: 'Close',
   dateUnknown: 'date unknown',
   delete: 'Delete',
+  discard: 'Discard',
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   errorTitle: 'Something went wrong',
   from: 'From',
+  goBack: 'Go back',
   loading: 'Loading',
+  markTreasured: 'Mark as treasured',
   more: 'More',
   next: 'Next',
   openSettings: 'Open settings',
@@ -24,9 +40,13 @@ export const commonStrings = {
   rename: 'Rename',
   retry: 'Try again',
   save: 'Save',
+  showExample: 'Show an example',
   to: 'To',
+  today: 'today',
   treasured: 'Treasured',
   undo: 'Undo',
+  unmarkTreasured: 'Remove from treasured',
+  yesterday: 'yesterday',
   tabs: {
     gallery: 'Gallery',
     timeline: 'Timeline',
@@ -35,11 +55,14 @@ export const commonStrings = {
     settings: 'Settings',
   },
   roles: { front: 'Front', inside: 'Inside', back: 'Back', extra: 'Extra' },
+  formatNumber,
   formatCount,
-  formatMemoryCount: (count: number): string => formatCount(count, 'memory', 'memories'),
-  formatPhotoCount: (count: number): string => formatCount(count, 'photo', 'photos'),
+  formatMemoryCount,
+  formatPhotoCount,
+  formatMemoryAndPhotoCounts: (memoryCount: number, imageCount: number): string =>
+    `${formatMemoryCount(memoryCount)}, ${formatPhotoCount(imageCount)}`,
   formatPosition: (position: number, count: number): string =>
-    `${position.toLocaleString('en-GB')} of ${count.toLocaleString('en-GB')}`,
+    `${formatNumber(position)} of ${formatNumber(count)}`,
   formatTag: (name: string): string => `# ${name}`,
   formatBackTo: (screenName: string): string => `Back to ${screenName}`,
   formatRemove: (name: string): string => `Remove ${name}`,

@@ -86,7 +86,6 @@ export const editorStrings = {
       message: 'They aren’t saved yet. You can finish them later from the Gallery.',
     },
     stay: 'Carry on editing',
-    discard: 'Discard',
     keep: 'Keep draft',
   },
 };

@@ -1,3 +1,5 @@
+import { commonStrings } from './common';
+
 export const galleryStrings = {
   segments: { all: 'All', treasured: 'Treasured', recent: 'Recently added' },
   allMemories: 'All memories',
@@ -7,14 +9,13 @@ export const galleryStrings = {
   select: 'Select',
   selectAll: 'Select all',
   selectNone: 'Select none',
-  formatSelectedCount: (count: number): string => `${count.toLocaleString('en-GB')} selected`,
+  formatSelectedCount: (count: number): string => `${commonStrings.formatNumber(count)} selected`,
   exampleMessage: 'Open the example to have a look around.',
   welcome: {
     headline: 'Keep the memory.',
     headlineItalic: 'Let the paper go.',
     message: 'Photograph cards, drawings and tickets. Find them again by who, when or a word.',
     addFirstMemory: 'Add your first memory',
-    showExample: 'Show an example',
     privacy: 'Private. No account needed.',
     restore: 'Restore from a backup',
   },

@@ -1,7 +1,5 @@
 export const memoryDetailStrings = {
   paneLabel: 'Memory details',
-  treasure: 'Mark as treasured',
-  untreasure: 'Remove from treasured',
   viewFullScreen: 'View full screen',
   deleteMemory: 'Delete memory',
   deleteMessage:
@@ -10,7 +8,6 @@ export const memoryDetailStrings = {
   loadErrorTitle: 'This memory didn’t open',
   missingTitle: 'This memory has gone',
   missingMessage: 'It was deleted, here or on another of your devices.',
-  goBack: 'Go back',
   noImagesTitle: 'This memory has no photos',
   noImagesMessage:
     'They were deleted on different devices. The details are safe: add a photo, or delete the memory.',

@@ -9,7 +9,6 @@ export const peopleStrings = {
   noMemoriesTitle: 'No memories yet',
   formatNoMemoriesMessage: (name: string): string =>
     `Keepsakes from or to ${name} will appear here.`,
-  goBack: 'Go back',
   missingTitle: 'This name was deleted',
   missingMessage: 'The memories it was on are still in your archive.',
 };

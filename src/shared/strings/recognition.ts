@@ -18,7 +18,6 @@ export const recognitionStrings = {
   placeholder: 'Type the words, and you can search for them later.',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you typed hasn’t been saved.',
-  discard: 'Discard',
   readAgain: 'Read the photos again',
   replaceTitle: 'Replace your text?',
   replaceMessage: 'What you typed will be replaced with the words read from the photos.',

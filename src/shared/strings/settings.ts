@@ -7,11 +7,9 @@ export const settingsStrings = {
   deviceSection: 'On this device',
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
-  showExample: 'Show an example',
   exampleHint: 'A sample card to try things on',
   labels: {
     create: 'New',
-    name: 'Name',
     occasion: {
       title: 'Occasions',
       createTitle: 'New occasion',
@@ -32,8 +30,6 @@ export const settingsStrings = {
     thumbnails: { title: 'Thumbnails', subtitle: 'Made again whenever they’re needed' },
     database: { title: 'Details and search', subtitle: 'Titles, people, notes and text' },
     formatFree: (size: string): string => `${size} free on this device`,
-    formatCounts: (memoryCount: number, imageCount: number): string =>
-      `${commonStrings.formatMemoryCount(memoryCount)}, ${commonStrings.formatPhotoCount(imageCount)}`,
   },
   about: {
     title: 'Privacy and about',

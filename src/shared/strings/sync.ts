@@ -24,8 +24,6 @@ export const syncStrings = {
   formatUploadProgress: (count: number): string => `${formatMemoryCount(count)} left to upload`,
   formatDownloadProgress: (count: number): string => `${formatPhotoCount(count)} left to download`,
   formatLastSynced: (day: string, time: string): string => `Last synced ${day} at ${time}`,
-  today: 'today',
-  yesterday: 'yesterday',
 
   states: {
     off: { summary: 'Off', advice: 'Nothing is sent or received, and nothing has been deleted.' },
@@ -130,7 +128,6 @@ export const syncStrings = {
     useOwnCloud: 'Use your own cloud instead',
     providerNames: 'Nextcloud, Synology or other WebDAV',
     formatConnectedAs: (userName: string): string => `Connected as ${userName}`,
-    change: 'Change',
     footnote:
       'Your archive goes to this cloud and nowhere else. Sync also copies deletions, so keep a backup too.',
     reconnect: 'Connect again',

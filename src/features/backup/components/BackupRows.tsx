@@ -7,10 +7,11 @@ import { useServices } from '@/lib/services/ServicesContext';
 import { ListRow } from '@/shared/components/ListRow';
 import { Toggle } from '@/shared/components/Toggle';
 import { backupStrings } from '@/shared/strings/backup';
+import { commonStrings } from '@/shared/strings/common';
+import { formatRelativeDay } from '@/shared/utils/formatRelativeDay';
 
 import type { BackupFlow } from '../hooks/useBackupFlow';
 import { setAutomaticBackup, type BackupStatus } from '../services/backupStatus';
-import { formatBackupDate } from '../utils/describeStatus';
 
 const strings = backupStrings.rows;
 
@@ -38,7 +39,7 @@ export function BackupRows({
         <ListRow
           title={strings.lastBackup}
           subtitle={strings.formatChecked(status.completedMemoryCount)}
-          value={upperFirst(formatBackupDate(status.completedAt, services.getCurrentTime()))}
+          value={upperFirst(formatRelativeDay(status.completedAt, services.getCurrentTime()))}
         />
       )}
       {status.rootUri !== null && (
@@ -46,7 +47,7 @@ export function BackupRows({
           <ListRow
             title={strings.directory}
             subtitle={status.locationName ?? undefined}
-            value={strings.change}
+            value={commonStrings.change}
             hasChevron
             disabled={flow.task.status === 'running'}
             onPress={flow.chooseDirectory}

@@ -11,17 +11,17 @@ import { restoreStrings } from '@/shared/strings/restore';
 import { spacing } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
-import type { Progress } from '../types';
+import type { TaskProgress } from '../types';
 import { StatusCard } from './StatusCard';
 
 interface ProgressCardProps {
   icon: IconComponent;
   title: string;
-  task: { progress: Progress | null; isCancelling: boolean };
+  task: { progress: TaskProgress | null; isCancelling: boolean };
   onCancel: () => void;
 }
 
-function describeProgress(progress: Progress | null): string {
+function describeProgress(progress: TaskProgress | null): string {
   if (!progress || progress.totalCount === 0) return backupStrings.card.preparing;
   const { completedCount, totalCount } = progress;
   if (totalCount === null) return restoreStrings.formatFoundSoFar(completedCount);

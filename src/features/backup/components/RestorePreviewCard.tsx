@@ -8,6 +8,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { TextButton } from '@/shared/components/TextButton';
 import { Toggle } from '@/shared/components/Toggle';
 import { backupStrings } from '@/shared/strings/backup';
+import { commonStrings } from '@/shared/strings/common';
 import { restoreStrings as strings } from '@/shared/strings/restore';
 
 import type { RestoreFlow } from '../hooks/useRestoreFlow';
@@ -16,7 +17,7 @@ import { ProblemList } from './ProblemList';
 import { StatusCard } from './StatusCard';
 
 function CountRow({ title, count }: { title: string; count: number }): ReactNode {
-  return count > 0 && <ListRow title={title} value={count.toLocaleString('en-GB')} />;
+  return count > 0 && <ListRow title={title} value={commonStrings.formatNumber(count)} />;
 }
 
 export function RestorePreviewCard({

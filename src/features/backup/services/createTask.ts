@@ -3,14 +3,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/lib/services/types';
 
-import type { Progress, TaskOptions } from '../types';
+import type { TaskProgress, TaskOptions } from '../types';
 import { CancelledError } from '../utils/cancellation';
 
 const PROGRESS_INTERVAL_MS = 100;
 
 export type TaskState<Result> =
   | { status: 'idle' }
-  | { status: 'running'; progress: Progress | null; isCancelling: boolean }
+  | { status: 'running'; progress: TaskProgress | null; isCancelling: boolean }
   | { status: 'finished'; result: Result }
   | { status: 'failed'; error: unknown };
 
@@ -33,7 +33,7 @@ export function createTask<Result>(services: Services): Task<Result> {
     if (isRunning()) return;
     controller = new AbortController();
     const onProgress = throttle(
-      (progress: Progress) => state.setState({ progress }),
+      (progress: TaskProgress) => state.setState({ progress }),
       PROGRESS_INTERVAL_MS,
     );
     state.setState({ status: 'running', progress: null, isCancelling: false }, true);

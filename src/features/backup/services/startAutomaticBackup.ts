@@ -8,7 +8,7 @@ import { getArchiveRevision, getBackupState } from './backupState';
 import type { Task } from './createTask';
 
 // Long enough for recognition to finish and for a run of edits to become one version.
-const QUIET_PERIOD_MS = 15_000;
+const DEBOUNCE_DELAY_MS = 15_000;
 
 interface AutomaticBackup {
   /** Also retries a backup that failed, since its drive may have been connected again. */
@@ -16,8 +16,8 @@ interface AutomaticBackup {
   stop(): void;
 }
 
-/** Returns text that changes with every record, and with every original that sync downloads. */
-async function describeInput(services: ServicesWithBackup): Promise<string> {
+/** Returns a key that changes with every record, and with every original that sync downloads. */
+async function readChangeKey(services: ServicesWithBackup): Promise<string> {
   const revision = await getArchiveRevision(services.database);
   return `${revision}/${(await listMissingOriginals(services)).length}`;
 }
@@ -31,13 +31,13 @@ function reportFailure(error: unknown): void {
 export function startAutomaticBackup(
   services: ServicesWithBackup,
   task: Task<BackupReport>,
-  quietPeriodMs = QUIET_PERIOD_MS,
+  debounceDelayMs = DEBOUNCE_DELAY_MS,
 ): AutomaticBackup {
-  // A failed or cancelled backup is not repeated until its input has changed.
-  let attemptedInput: string | null = null;
+  // A failed or cancelled backup is not repeated until the key has changed.
+  let attemptedKey: string | null = null;
   const unsubscribeFromTask = task.state.subscribe(({ status }, previous) => {
     if (status !== 'running' || previous.status === 'running') return;
-    describeInput(services).then((input) => (attemptedInput = input), reportFailure);
+    readChangeKey(services).then((changeKey) => (attemptedKey = changeKey), reportFailure);
   });
 
   async function backUpIfDue(): Promise<void> {
@@ -48,23 +48,23 @@ export function startAutomaticBackup(
     const revision = await getArchiveRevision(services.database);
     if (revision === archiveRevision && !isCatalogStale) return;
 
-    const input = await describeInput(services);
-    if (input === attemptedInput || task.state.getState().status === 'running') return;
+    const changeKey = await readChangeKey(services);
+    if (changeKey === attemptedKey || task.state.getState().status === 'running') return;
     await task.run((options) =>
       backUpArchive(services, { rootUri }, { ...options, scope: 'changed' }),
     );
-    // Only a problem is news to the user.
+    // The Backup screen shows the outcome of an automatic run only when it has a problem.
     const outcome = task.state.getState();
     if (outcome.status === 'finished' && outcome.result.completedAt !== null) task.reset();
   }
 
-  const scheduleBackup = debounce(() => void backUpIfDue().catch(reportFailure), quietPeriodMs);
+  const scheduleBackup = debounce(() => void backUpIfDue().catch(reportFailure), debounceDelayMs);
   const unsubscribeFromArchive = services.archiveChanges.subscribe(scheduleBackup);
   scheduleBackup();
 
   return {
     handleForeground() {
-      attemptedInput = null;
+      attemptedKey = null;
       scheduleBackup();
     },
     stop() {

@@ -1,17 +1,9 @@
-import dayjs from 'dayjs';
-
-import { formatMemoryDate, getLocalDate } from '@/features/memories/utils/memoryDate';
 import { backupStrings } from '@/shared/strings/backup';
+import { formatRelativeDay } from '@/shared/utils/formatRelativeDay';
 
 import type { BackupStatus } from '../services/backupStatus';
 
 const { card, settingsRow } = backupStrings;
-
-export function formatBackupDate(timestamp: number, now: number): string {
-  if (dayjs(now).isSame(timestamp, 'day')) return settingsRow.today;
-  if (dayjs(now).subtract(1, 'day').isSame(timestamp, 'day')) return settingsRow.yesterday;
-  return formatMemoryDate(getLocalDate(timestamp), 'short');
-}
 
 /** Returns the text of the Backup screen's card. */
 export function describeProtection(status: BackupStatus): { title: string; message: string } {
@@ -37,7 +29,7 @@ export function describeLastBackup(status: BackupStatus, now: number): string {
     const hasNoCopies = memoryCount > 0 && unprotectedCount === memoryCount;
     return hasNoCopies ? settingsRow.onlyOnDevice : describeProtection(status).title;
   }
-  const date = formatBackupDate(completedAt, now);
+  const date = formatRelativeDay(completedAt, now);
   return changedCount > 0
     ? settingsRow.formatChanged(date, changedCount)
     : settingsRow.formatCurrent(date, memoryCount);

@@ -34,7 +34,7 @@ function renderImage(
 function renderCaption({ details: { occasion, memoryDate, treasured } }: IndexEntry): string {
   const parts = [
     occasion && escape(occasion),
-    memoryDate ? formatMemoryDate(memoryDate, 'long') : commonStrings.dateUnknown,
+    formatMemoryDate(memoryDate, 'long'),
     treasured && `<span class="treasured">${commonStrings.treasured}</span>`,
   ];
   return `<p class="caption">${compact(parts).join(' · ')}</p>`;

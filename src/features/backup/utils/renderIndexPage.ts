@@ -83,7 +83,7 @@ export function renderIndexPage(entries: IndexEntry[], deletedIds: Set<string>):
 <body>
 <header>
 <h1>${commonStrings.appName}</h1>
-<p>${backupStrings.page.formatSummary(shownEntries.length, imageCount)}. ${backupStrings.page.hint}</p>
+<p>${commonStrings.formatMemoryAndPhotoCounts(shownEntries.length, imageCount)}. ${backupStrings.page.hint}</p>
 <nav aria-label="${backupStrings.page.years}">${links.join('')}</nav>
 </header>
 <main>

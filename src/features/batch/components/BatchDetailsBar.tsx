@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DetailPickers, useRecentPeople, type PickerField } from '@/features/editor';
+import { PICKER_FIELDS } from '@/features/editor/schema';
 import { compareNames } from '@/features/memories/utils/labelNames';
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow } from '@/shared/components/ChipRow';
@@ -13,10 +14,11 @@ import { IconButton } from '@/shared/components/IconButton';
 import { OptionSheet } from '@/shared/components/OptionSheet';
 import { batchStrings } from '@/shared/strings/batch';
 import { commonStrings } from '@/shared/strings/common';
+import { pickerStrings } from '@/shared/strings/pickers';
 import { spacing } from '@/shared/theme/tokens';
 
 import type { BatchDetails } from '../hooks/useBatchDetails';
-import { DETAIL_FIELDS, formatDetail, shortenName } from '../utils/formatDetail';
+import { formatDetail, shortenName } from '../utils/formatDetail';
 
 const strings = batchStrings.details;
 
@@ -68,9 +70,12 @@ export function BatchDetailsBar({ details }: { details: BatchDetails }): ReactNo
             />
           ))}
         {offersSenders && (
-          <Chip label={strings.addSender} onPress={() => setPickerField('senders')} />
+          <Chip
+            label={pickerStrings.fields.senders.title}
+            onPress={() => setPickerField('senders')}
+          />
         )}
-        {DETAIL_FIELDS.map((field) => (
+        {PICKER_FIELDS.map((field) => (
           <ValueChip key={field} details={details} field={field} />
         ))}
       </ChipRow>
@@ -78,8 +83,9 @@ export function BatchDetailsBar({ details }: { details: BatchDetails }): ReactNo
       <OptionSheet
         visible={isMenuVisible}
         title={strings.title}
-        options={DETAIL_FIELDS.map((field) => ({
-          label: strings.fields[field],
+        options={PICKER_FIELDS.map((field) => ({
+          label:
+            field === 'memoryDate' ? pickerStrings.date.label : pickerStrings.fields[field].label,
           value: formatDetail(details.values, field),
           onPress: () => setPickerField(field),
         }))}

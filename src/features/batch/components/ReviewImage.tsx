@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isImageBlurred } from '@/features/images/services/analyzeImage';
-import { resetCrop, rotateClockwise } from '@/features/images/utils/imageEdits';
+import { canResetCrop, resetCrop, rotateClockwise } from '@/features/images/utils/imageEdits';
 import { MemoryCover } from '@/features/memories';
 import type { MemoryImage } from '@/features/memories/types';
 import type { Size } from '@/lib/services/imageCodec';
@@ -46,7 +46,6 @@ export function ReviewImage({ memoryId, image, size }: ReviewImageProps): ReactN
   const params = { memoryId, imageId: image.id };
   const retakeImage = (): void =>
     router.navigate({ pathname: '/batch/retake', params: { ...params, role: image.role } });
-  const { crop, corners, rotation } = image.edits;
   const actions = [
     { label: captureStrings.retake, icon: Camera, onPress: retakeImage },
     {
@@ -57,7 +56,7 @@ export function ReviewImage({ memoryId, image, size }: ReviewImageProps): ReactN
     {
       label: imageEditorStrings.crop.reset,
       icon: Undo2,
-      disabled: !crop && !corners && rotation === 0,
+      disabled: !canResetCrop(image.edits),
       onPress: () => changeEdits(resetCrop),
     },
   ];

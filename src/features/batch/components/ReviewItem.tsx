@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PICKER_FIELDS } from '@/features/editor/schema';
 import type { Memory } from '@/features/memories/types';
 import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
 import { SuggestionChips } from '@/features/suggestions';
@@ -12,7 +13,7 @@ import { useLayout } from '@/shared/hooks/useLayout';
 import { createThemedStyles, useStyles } from '@/shared/theme/themedStyles';
 import { radii, sizes, spacing } from '@/shared/theme/tokens';
 
-import { DETAIL_FIELDS, formatDetail } from '../utils/formatDetail';
+import { formatDetail } from '../utils/formatDetail';
 import { ReviewImage } from './ReviewImage';
 import { ReviewTitleField } from './ReviewTitleField';
 
@@ -27,7 +28,7 @@ export function ReviewItem({ memory, width }: { memory: Memory; width: number })
     height: width * IMAGE_HEIGHT_RATIO,
   };
   const { details } = getMemoryContent(memory);
-  const caption = compact(DETAIL_FIELDS.map((field) => formatDetail(details, field))).join(' · ');
+  const caption = compact(PICKER_FIELDS.map((field) => formatDetail(details, field))).join(' · ');
 
   return (
     <View style={styles.item}>

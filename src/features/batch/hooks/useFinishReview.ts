@@ -5,6 +5,7 @@ import { countUnprotectedMemories } from '@/features/backup/services/countUnprot
 import { useServices } from '@/lib/services/ServicesContext';
 import type { Services } from '@/lib/services/types';
 import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
+import { backupStrings } from '@/shared/strings/backup';
 import { batchStrings } from '@/shared/strings/batch';
 
 const strings = batchStrings.review;
@@ -17,7 +18,7 @@ async function offerBackup(services: Services, memoryIds: string[]): Promise<boo
     message: strings.formatUnprotected(unprotectedCount),
     buttons: [
       { label: strings.notNow, value: false, style: 'cancel' },
-      { label: strings.backUp, value: true },
+      { label: backupStrings.backUpNow, value: true },
     ],
   });
 }

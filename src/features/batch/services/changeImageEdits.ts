@@ -1,7 +1,7 @@
-import { createMemoryDeletedError } from '@/features/editor/utils/draftErrors';
 import type { ImageEdits } from '@/features/images/types';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { updateMemory } from '@/features/memories/services/updateMemory';
+import { createMemoryDeletedError } from '@/features/memories/utils/createMemoryDeletedError';
 import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
 import type { Services } from '@/lib/services/types';
 

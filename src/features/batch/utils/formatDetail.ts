@@ -3,14 +3,6 @@ import type { MemoryDetails } from '@/features/memories/types';
 import { formatMemoryDate } from '@/features/memories/utils/memoryDate';
 import { commonStrings } from '@/shared/strings/common';
 
-export const DETAIL_FIELDS: PickerField[] = [
-  'senders',
-  'recipients',
-  'occasion',
-  'memoryDate',
-  'tags',
-];
-
 /** Returns a chip's text, such as "From Edith", or '' when the field has no value. */
 export function formatDetail(details: MemoryDetails, field: PickerField): string {
   const { senders, recipients, occasion, memoryDate, tags } = details;

@@ -46,9 +46,13 @@ export function BulkEditBar({ memoryIds, onDone }: BulkEditBarProps): ReactNode 
     { label: fields.recipients.title, icon: Mail, onPress: () => setOpenField('recipients') },
   ];
   const moreOptions = [
-    { label: strings.markTreasured, icon: Heart, onPress: () => applyChange({ treasured: true }) },
     {
-      label: strings.unmarkTreasured,
+      label: commonStrings.markTreasured,
+      icon: Heart,
+      onPress: () => applyChange({ treasured: true }),
+    },
+    {
+      label: commonStrings.unmarkTreasured,
       icon: HeartOff,
       onPress: () => applyChange({ treasured: false }),
     },

@@ -10,8 +10,8 @@ export function describeBulkChange(change: BulkChange, memoryCount: number): str
 
   if (names.length > 0) return strings.formatAdded(names, memoryCount);
   if (occasion) return strings.formatSet(occasion, memoryCount);
-  if (memoryDate) return strings.formatSet(formatMemoryDate(memoryDate, 'long'), memoryCount);
-  if (memoryDate === null) return strings.formatSet(commonStrings.dateUnknown, memoryCount);
+  if (memoryDate !== undefined)
+    return strings.formatSet(formatMemoryDate(memoryDate, 'long'), memoryCount);
   if (treasured === undefined) return null;
   return treasured ? strings.formatTreasured(memoryCount) : strings.formatNotTreasured(memoryCount);
 }

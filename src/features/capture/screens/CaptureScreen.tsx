@@ -19,7 +19,7 @@ import { useCaptureSession, type CaptureSessionOptions } from '../hooks/useCaptu
 
 const FULL_INSTRUCTION = {
   title: captureStrings.fullTitle,
-  hint: memoryStrings.tooManyImages(MAX_IMAGE_COUNT),
+  hint: memoryStrings.formatTooManyImages(MAX_IMAGE_COUNT),
 };
 
 function GuidedCapture(options: CaptureSessionOptions): ReactNode {

@@ -1,6 +1,7 @@
 import { withTimeout } from 'es-toolkit';
 import type { CameraView } from 'expo-camera';
 
+import { MIN_FREE_BYTE_COUNT } from '@/features/images/services/temporaryFiles';
 import type { FileStorage } from '@/lib/services/fileStorage';
 import { captureStrings } from '@/shared/strings/capture';
 import { errorStrings } from '@/shared/strings/errors';
@@ -8,7 +9,6 @@ import { UserFacingError } from '@/shared/utils/errors';
 
 // On Android, the promise of a camera that is not bound never settles.
 const CAPTURE_TIMEOUT_MS = 15_000;
-const MIN_FREE_BYTE_COUNT = 20_000_000;
 const JPEG_QUALITY = 0.92;
 
 /** Returns the URI of a temporary file. */
@@ -24,7 +24,7 @@ export async function takePicture(camera: CameraView, files: FileStorage): Promi
   } catch (cause) {
     const freeByteCount = await files.getFreeByteCount();
     const userMessage =
-      freeByteCount < MIN_FREE_BYTE_COUNT ? errorStrings.diskFull : captureStrings.failedShot;
+      freeByteCount < MIN_FREE_BYTE_COUNT ? errorStrings.diskFull : captureStrings.captureFailed;
     throw new UserFacingError(`Capture failed with freeByteCount ${freeByteCount}`, userMessage, {
       cause,
     });

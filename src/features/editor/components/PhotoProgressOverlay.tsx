@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ProgressOverlay } from '@/shared/components/ProgressOverlay';
 import { editorStrings } from '@/shared/strings/editor';
-
-import type { Progress } from '../types';
+import type { Progress } from '@/shared/utils/progress';
 
 interface PhotoProgressOverlayProps {
   title: string;

@@ -6,7 +6,7 @@ import { getErrorMessage } from '@/shared/utils/errors';
 
 import { useDraftServices } from '../DraftServicesContext';
 import { getDraft } from '../services/draftStore';
-import { assertCanAddImage } from '../utils/draftErrors';
+import { assertCanAddImage } from '../utils/draftAssertions';
 
 /** Returns a function that opens the source sheet for a draft, or says why it takes no more images. */
 export function useAddImages(draftId: string): () => void {

@@ -5,6 +5,7 @@ import { useRouter } from 'expo-router';
 import { EMPTY_DETAILS } from '@/features/memories/schema';
 import { confirmAction } from '@/lib/services/alerts';
 import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
+import { commonStrings } from '@/shared/strings/common';
 import { editorStrings } from '@/shared/strings/editor';
 
 import { useDraftServices } from '../DraftServicesContext';
@@ -22,7 +23,7 @@ async function confirmDiscard(services: DraftServices, draft: Draft): Promise<vo
   const isConfirmed = await confirmAction(services.alerts, {
     title: strings.discardTitle,
     message: draft.before ? strings.discardEditMessage : strings.discardNewMessage,
-    confirmLabel: editorStrings.leave.discard,
+    confirmLabel: commonStrings.discard,
     isDestructive: true,
   });
   if (isConfirmed) await discardDraft(services, draft.id);

@@ -3,6 +3,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
+import { commonStrings } from '@/shared/strings/common';
 import { editorStrings } from '@/shared/strings/editor';
 
 import { useDraftServices } from '../DraftServicesContext';
@@ -27,7 +28,7 @@ async function confirmLeave(services: DraftServices, draftId: string): Promise<b
     ...(draft.before ? strings.editPrompt : strings.newPrompt),
     buttons: [
       { label: strings.stay, value: 'stay', style: 'cancel' },
-      { label: strings.discard, value: 'discard', style: 'destructive' },
+      { label: commonStrings.discard, value: 'discard', style: 'destructive' },
       { label: strings.keep, value: 'keep' },
     ],
   });

@@ -8,11 +8,12 @@ import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { useToast } from '@/shared/hooks/useToast';
 import { editorStrings } from '@/shared/strings/editor';
+import type { Progress } from '@/shared/utils/progress';
 
 import { useDraftServices } from '../DraftServicesContext';
 import { findDraft } from '../services/draftStore';
 import { saveDraft } from '../services/saveDraft';
-import type { Draft, Progress } from '../types';
+import type { Draft } from '../types';
 
 interface DraftSave {
   isSaving: boolean;

@@ -14,6 +14,7 @@ import { useExclusiveMutate } from '@/shared/hooks/useExclusiveMutate';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { editorStrings } from '@/shared/strings/editor';
 import { memoryStrings } from '@/shared/strings/memories';
+import type { Progress } from '@/shared/utils/progress';
 
 import { DraftGuard } from '../components/DraftGuard';
 import { PhotoChooser } from '../components/library/PhotoChooser';
@@ -21,7 +22,7 @@ import { PhotoProgressOverlay } from '../components/PhotoProgressOverlay';
 import { useDraftServices } from '../DraftServicesContext';
 import { useLeaveDraft } from '../hooks/useLeaveDraft';
 import { addPhotos } from '../services/addImages';
-import type { Draft, Progress } from '../types';
+import type { Draft } from '../types';
 import { describeImportResult } from '../utils/describeImportResult';
 import { getRemainingImageCount } from '../utils/draftContent';
 
@@ -62,7 +63,7 @@ function LibraryImport({ draft }: { draft: Draft }): ReactNode {
         <EmptyState
           icon={Images}
           title={editorStrings.cannotAddImages}
-          message={memoryStrings.tooManyImages(MAX_IMAGE_COUNT)}
+          message={memoryStrings.formatTooManyImages(MAX_IMAGE_COUNT)}
         />
       ) : (
         <View style={[styles.chooser, photoImport.isPending && styles.hidden]}>

@@ -2,8 +2,9 @@ import { importCapturedImage, importImage } from '@/features/images/services/imp
 import type { EditedImage, ImageRole } from '@/features/images/types';
 import type { PickedPhoto } from '@/lib/services/photoLibrary';
 import { isDiskFullError } from '@/shared/utils/errors';
+import type { ProgressListener } from '@/shared/utils/progress';
 
-import type { DraftServices, ImportResult, ProgressListener } from '../types';
+import type { DraftServices, ImportResult } from '../types';
 import {
   findImage,
   getNextFreeRole,
@@ -11,7 +12,7 @@ import {
   insertByRole,
   listNewImages,
 } from '../utils/draftContent';
-import { assertCanAddImage, assertNotExample } from '../utils/draftErrors';
+import { assertCanAddImage, assertNotExample } from '../utils/draftAssertions';
 import { startCornerDetection } from './cornerDetection';
 import { deleteUnsavedImages } from './discardDraft';
 import { enqueueDraftTask, getDraft, updateDraftContent } from './draftStore';

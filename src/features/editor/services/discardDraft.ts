@@ -27,7 +27,7 @@ export async function deleteUnsavedImages(
 async function deleteDraft(services: DraftServices, draftId: string): Promise<void> {
   const draft = findDraft(services, draftId);
   if (!draft) return;
-  // The draft goes first, so that an interruption leaves spare files and never missing ones.
+  // The draft goes first, so that an interruption leaves orphaned files and never missing ones.
   await dropDraft(services, draftId);
   await deleteUnsavedImages(services, draftId, listNewImages(draft));
   const memory = await getMemory(services, draftId);

@@ -1,7 +1,7 @@
 import { isEqual, sortBy } from 'es-toolkit';
 
 import type { ImageEdits } from '@/features/images/types';
-import { resetCrop } from '@/features/images/utils/imageEdits';
+import { isCropped, resetCrop } from '@/features/images/utils/imageEdits';
 import type { MemoryDetails, MemoryImage } from '@/features/memories/types';
 
 import type { DraftServices } from '../types';
@@ -20,7 +20,7 @@ export function updateDraftDetails(
 }
 
 function setsOrResetsCrop(before: ImageEdits, after: ImageEdits): boolean {
-  return after.crop !== null || after.corners !== null || isEqual(after, resetCrop(before));
+  return isCropped(after) || isEqual(after, resetCrop(before));
 }
 
 /** Setting or resetting the crop cancels the image's corner detection, which would overwrite it. */

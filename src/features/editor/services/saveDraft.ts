@@ -4,10 +4,11 @@ import { createMemory } from '@/features/memories/services/createMemory';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { updateMemory } from '@/features/memories/services/updateMemory';
 import type { MemoryImage } from '@/features/memories/types';
+import { createMemoryDeletedError } from '@/features/memories/utils/createMemoryDeletedError';
+import type { ProgressListener } from '@/shared/utils/progress';
 
-import type { Draft, DraftServices, ProgressListener } from '../types';
+import type { Draft, DraftServices } from '../types';
 import { listChangedImages } from '../utils/draftContent';
-import { createMemoryDeletedError } from '../utils/draftErrors';
 import { waitForCornerDetection } from './cornerDetection';
 import { dropDraft, enqueueDraftTask, getDraft } from './draftStore';
 import { reconcileDraft } from './reconcileDraft';

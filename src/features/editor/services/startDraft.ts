@@ -1,9 +1,9 @@
 import { getMemory } from '@/features/memories/services/getMemory';
+import { createMemoryDeletedError } from '@/features/memories/utils/createMemoryDeletedError';
 import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
 
 import type { Draft, DraftServices } from '../types';
 import { EMPTY_CONTENT } from '../utils/draftContent';
-import { createMemoryDeletedError } from '../utils/draftErrors';
 import { enqueueDraftTask, findDraft, putDraft } from './draftStore';
 import { reconcileDraft } from './reconcileDraft';
 

@@ -21,7 +21,7 @@ export function describeImportResult({
   const paragraphs = failures.map(describeFailure);
   if (overLimitCount > 0) {
     paragraphs.push(
-      `${memoryStrings.tooManyImages(MAX_IMAGE_COUNT)} ${strings.formatLeftOut(overLimitCount)}`,
+      `${memoryStrings.formatTooManyImages(MAX_IMAGE_COUNT)} ${strings.formatLeftOut(overLimitCount)}`,
     );
   }
   if (paragraphs.length === 0) return null;

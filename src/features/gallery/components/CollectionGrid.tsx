@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MemoryGrid, useLabel, useMemories, useTileLayout } from '@/features/memories';
+import { formatLabelName } from '@/features/memories/utils/formatLabelName';
 import { useSplitView } from '@/features/memoryDetail';
 import { PlayMontageButton } from '@/features/montage';
 import { CollectionTitle } from '@/shared/components/CollectionTitle';
@@ -10,7 +11,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { galleryStrings } from '@/shared/strings/gallery';
 
 import type { CollectionKind } from '../types';
-import { createLabelQuery, formatLabelName } from '../utils/labelFilters';
+import { createLabelQuery } from '../utils/createLabelQuery';
 
 const strings = galleryStrings.collection;
 

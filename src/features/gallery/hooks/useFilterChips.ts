@@ -2,10 +2,11 @@ import { orderBy } from 'es-toolkit';
 
 import { useLabels, useMemoryCount } from '@/features/memories';
 import type { LabelSummary } from '@/features/memories/types';
+import { formatLabelName } from '@/features/memories/utils/formatLabelName';
 import { galleryStrings } from '@/shared/strings/gallery';
 
 import type { CollectionKind, FilterChip } from '../types';
-import { createLabelQuery, formatLabelName } from '../utils/labelFilters';
+import { createLabelQuery } from '../utils/createLabelQuery';
 
 const NEEDS_DETAILS_QUERY = { needsDetails: true };
 

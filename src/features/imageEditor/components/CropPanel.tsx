@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { EditedImage } from '@/features/images/types';
 import { getEditedSize } from '@/features/images/utils/getEditedSize';
+import { canResetCrop } from '@/features/images/utils/imageEdits';
 import { Chip } from '@/shared/components/Chip';
 import { ChipGroup } from '@/shared/components/ChipGroup';
 import { Sheet } from '@/shared/components/Sheet';
@@ -13,7 +14,7 @@ import { imageEditorStrings } from '@/shared/strings/imageEditor';
 import { spacing } from '@/shared/theme/tokens';
 
 import type { CropTool } from '../hooks/useCropTool';
-import { isCropped, isRatioMode } from '../utils/cropEdits';
+import { isRatioMode } from '../utils/cropEdits';
 import { RatioPicker } from './RatioPicker';
 
 const strings = imageEditorStrings.crop;
@@ -52,7 +53,7 @@ export function CropPanel({ image, cropTool }: CropPanelProps): ReactNode {
         <TextButton
           label={strings.reset}
           size="small"
-          disabled={!isCropped(image.edits) && image.edits.rotation === 0}
+          disabled={!canResetCrop(image.edits)}
           onPress={cropTool.reset}
           style={styles.resetButton}
         />

@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { Adjustments, EditedImage } from '@/features/images/types';
 import { getEditedSize } from '@/features/images/utils/getEditedSize';
+import { isCropped } from '@/features/images/utils/imageEdits';
 import { rotateSize } from '@/features/images/utils/sizes';
 import type { Size } from '@/lib/services/imageCodec';
 import { commonStrings } from '@/shared/strings/common';
@@ -14,7 +15,7 @@ import { useTheme } from '@/shared/theme/useTheme';
 
 import type { CropTool } from '../hooks/useCropTool';
 import { usePreviewBytes } from '../hooks/usePreviewBytes';
-import { getKeptCorners, isCropped } from '../utils/cropEdits';
+import { getKeptCorners } from '../utils/cropEdits';
 import { getImageRect } from '../utils/stageGeometry';
 import { CropCanvas } from './CropCanvas';
 import { PreviewError } from './PreviewError';

@@ -4,13 +4,13 @@ import { useState } from 'react';
 
 import { findPaperCorners } from '@/features/images/services/analyzeImage';
 import type { Corners, EditedImage } from '@/features/images/types';
-import { resetCrop } from '@/features/images/utils/imageEdits';
+import { isCropped, resetCrop } from '@/features/images/utils/imageEdits';
 import { useServices } from '@/lib/services/ServicesContext';
 import { useToast } from '@/shared/hooks/useToast';
 import { imageEditorStrings } from '@/shared/strings/imageEditor';
 
 import type { CropMode, Orientation, RatioName, UpdateEdits } from '../types';
-import { applyRatio, isCropped, setKeptCorners } from '../utils/cropEdits';
+import { applyRatio, setKeptCorners } from '../utils/cropEdits';
 
 export interface CropTool {
   mode: CropMode;

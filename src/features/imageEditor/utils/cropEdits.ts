@@ -21,10 +21,6 @@ export function isRatioMode(mode: CropMode): mode is RatioName {
   return mode !== 'edges' && mode !== 'free';
 }
 
-export function isCropped({ crop, corners }: ImageEdits): boolean {
-  return crop !== null || corners !== null;
-}
-
 /** Returns the outline of the part of the original that is kept. */
 export function getKeptCorners({ crop, corners }: ImageEdits): Corners {
   return corners && isConvex(corners) ? corners : getCropCorners(crop ?? FULL_CROP);

@@ -3,7 +3,7 @@ import { delay, uniq } from 'es-toolkit';
 import type { StoredPath } from '@/lib/services/fileStorage';
 import type { Services } from '@/lib/services/types';
 
-import type { EditedImage } from '../types';
+import type { ImageVersion } from '../types';
 import {
   COPY_DIRECTORIES,
   getRenderedPath,
@@ -54,7 +54,7 @@ export async function deleteImageFiles(services: Services, imageIds: string[]): 
  */
 export async function deleteOutdatedCopies(
   services: Services,
-  images: Pick<EditedImage, 'id' | 'edits'>[],
+  images: ImageVersion[],
 ): Promise<void> {
   const imageIds = new Set(images.map((image) => image.id));
   const currentPaths = new Set([...images.map(getRenderedPath), ...images.map(getThumbnailPath)]);

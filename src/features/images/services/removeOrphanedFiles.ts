@@ -2,13 +2,11 @@ import { delay, groupBy, uniq } from 'es-toolkit';
 
 import type { Services } from '@/lib/services/types';
 
-import type { EditedImage } from '../types';
+import type { ImageVersion } from '../types';
 import { getShardName, IMAGE_DIRECTORIES } from '../utils/imagePaths';
 import { deleteOutdatedCopies, deleteShardFiles } from './deleteImageFiles';
 import { getImageQueues } from './imageQueues';
 import { deleteStaleTemporaryFiles } from './temporaryFiles';
-
-type ReferencedImage = Pick<EditedImage, 'id' | 'edits'>;
 
 const SHARD_NAME_PATTERN = /^[0-9a-f]{2}$/;
 
@@ -20,7 +18,7 @@ async function listShardNames({ files }: Services): Promise<string[]> {
 async function cleanShard(
   services: Services,
   shardName: string,
-  images: ReferencedImage[],
+  images: ImageVersion[],
 ): Promise<void> {
   const referencedIds = new Set(images.map((image) => image.id));
   await deleteShardFiles(
@@ -38,13 +36,13 @@ async function cleanShard(
  */
 export function removeOrphanedFiles(
   services: Services,
-  listReferencedImages: () => Promise<ReferencedImage[]>,
+  listReferencedImages: () => Promise<ImageVersion[]>,
 ): Promise<void> {
   return getImageQueues(services).enqueueDocumentChange(async () => {
     const imagesByShard = groupBy(await listReferencedImages(), (image) => getShardName(image.id));
     for (const shardName of await listShardNames(services)) {
       await cleanShard(services, shardName, imagesByShard[shardName] ?? []);
-      // Listing is synchronous on a phone, so touches and rendering get a turn between shards.
+      // Listing is synchronous on a phone, so this yields to the event loop between shards.
       await delay(0);
     }
     await deleteStaleTemporaryFiles(services);

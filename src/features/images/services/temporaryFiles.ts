@@ -8,7 +8,7 @@ import { getImageQueues } from './imageQueues';
 const TEMPORARY_DIRECTORY = 'cache/imageWork';
 
 // Room for one render, and for the database and the draft to be written after it.
-const MIN_FREE_BYTE_COUNT = 20_000_000;
+export const MIN_FREE_BYTE_COUNT = 20_000_000;
 
 function createDiskFullError(detail: string, cause?: unknown): UserFacingError {
   return new UserFacingError(`ENOSPC: ${detail}`, errorStrings.diskFull, { cause });

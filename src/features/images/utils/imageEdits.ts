@@ -15,6 +15,14 @@ export function rotateClockwise(edits: ImageEdits): ImageEdits {
   return { ...edits, rotation: NEXT_ROTATIONS[edits.rotation] };
 }
 
+export function isCropped({ crop, corners }: ImageEdits): boolean {
+  return crop !== null || corners !== null;
+}
+
+export function canResetCrop(edits: ImageEdits): boolean {
+  return isCropped(edits) || edits.rotation !== 0;
+}
+
 /** Restores the whole, unrotated image and keeps the colour adjustments. */
 export function resetCrop(edits: ImageEdits): ImageEdits {
   return { ...edits, crop: null, corners: null, rotation: 0 };

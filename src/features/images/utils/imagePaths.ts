@@ -2,7 +2,7 @@ import hashString from '@emotion/hash';
 
 import type { StoredPath } from '@/lib/services/fileStorage';
 
-import type { EditedImage, ImageResolution } from '../types';
+import type { EditedImage, ImageResolution, ImageVersion } from '../types';
 
 export const ORIGINALS_DIRECTORY = 'documents/originals';
 export const RENDERED_DIRECTORY = 'documents/rendered';
@@ -33,10 +33,7 @@ export function getOriginalPath({
 }
 
 /** The name changes with the edits, so that no cache can show an outdated copy. */
-export function getCopyPath(
-  { id, edits }: Pick<EditedImage, 'id' | 'edits'>,
-  resolution: ImageResolution,
-): StoredPath {
+export function getCopyPath({ id, edits }: ImageVersion, resolution: ImageResolution): StoredPath {
   const { crop, corners, rotation, brightness, contrast, warmth } = edits;
   const cropValues = crop && [crop.x, crop.y, crop.w, crop.h];
   const cornerValues = corners?.map(({ x, y }) => [x, y]);
@@ -45,10 +42,10 @@ export function getCopyPath(
   return `${COPY_DIRECTORIES[resolution]}/${getShardName(id)}/${id}.${editsHash}.jpg`;
 }
 
-export function getRenderedPath(image: Pick<EditedImage, 'id' | 'edits'>): StoredPath {
+export function getRenderedPath(image: ImageVersion): StoredPath {
   return getCopyPath(image, 'rendered');
 }
 
-export function getThumbnailPath(image: Pick<EditedImage, 'id' | 'edits'>): StoredPath {
+export function getThumbnailPath(image: ImageVersion): StoredPath {
   return getCopyPath(image, 'thumbnail');
 }

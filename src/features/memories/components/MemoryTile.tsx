@@ -10,7 +10,8 @@ import { memoryTileStrings } from '@/shared/strings/memoryTile';
 import { spacing } from '@/shared/theme/tokens';
 
 import type { MemorySummary } from '../types';
-import { formatCaptionDate, formatMemoryCaption } from '../utils/formatMemoryCaption';
+import { formatMemoryCaption } from '../utils/formatMemoryCaption';
+import { formatMemoryDate } from '../utils/memoryDate';
 import { MemoryCover } from './MemoryCover';
 import { TileMark } from './TileMark';
 import type { TileLayout } from '../hooks/useTileLayout';
@@ -39,7 +40,7 @@ function getAccessibilityLabel(memory: MemorySummary): string {
 
 function getCaption(memory: MemorySummary, { density, tileWidth }: TileLayout): string | null {
   if (density === 'compact') return memory.memoryDate ? null : commonStrings.dateUnknown;
-  if (tileWidth < MIN_FULL_TILE_WIDTH) return formatCaptionDate(memory.memoryDate);
+  if (tileWidth < MIN_FULL_TILE_WIDTH) return formatMemoryDate(memory.memoryDate, 'short');
   return formatMemoryCaption(memory);
 }
 

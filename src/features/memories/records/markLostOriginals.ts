@@ -17,7 +17,7 @@ async function listLostImageIds(
   shardName: string,
   images: StoredImage[],
 ): Promise<string[]> {
-  // One call clears an intact shard, where a check of each file would take one call an image.
+  // One call verifies an intact shard, where a check of each file would take one call an image.
   const { byteCount } = await files.getDirectoryInfo(`${ORIGINALS_DIRECTORY}/${shardName}`);
   if (byteCount === sumBy(images, ({ original }) => original.byteCount)) return [];
 
@@ -39,7 +39,7 @@ export async function markLostOriginals(services: Services): Promise<void> {
   const lostIds: string[] = [];
   for (const [shardName, shardImages] of Object.entries(imagesByShard)) {
     lostIds.push(...(await listLostImageIds(services, shardName, shardImages)));
-    // File checks are synchronous on a phone, so touches get a turn between shards.
+    // File checks are synchronous on a phone, so this yields to the event loop between shards.
     await delay(0);
   }
   if (lostIds.length === 0) return;

@@ -24,7 +24,9 @@ export function assertValidImageCount(imageCount: number): void {
   if (imageCount >= 1 && imageCount <= MAX_IMAGE_COUNT) return;
   throw new UserFacingError(
     `imageCount is ${imageCount}; expected 1 to ${MAX_IMAGE_COUNT}`,
-    imageCount === 0 ? memoryStrings.imageRequired : memoryStrings.tooManyImages(MAX_IMAGE_COUNT),
+    imageCount === 0
+      ? memoryStrings.imageRequired
+      : memoryStrings.formatTooManyImages(MAX_IMAGE_COUNT),
   );
 }
 

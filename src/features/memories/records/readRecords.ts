@@ -1,9 +1,8 @@
 import type { SqlExecutor } from '@/lib/database/types';
-import { memoryStrings } from '@/shared/strings/memories';
-import { UserFacingError } from '@/shared/utils/errors';
 
 import { JSON_LIST } from '../tables/sql';
 import type { SyncState } from '../types';
+import { createMemoryDeletedError } from '../utils/createMemoryDeletedError';
 import type { ArchiveRecord, MemoryRecord, StoredRecord } from './types';
 
 interface RecordRow {
@@ -48,5 +47,5 @@ export async function readMemoryRecord(
 ): Promise<StoredRecord<MemoryRecord>> {
   const stored = (await readMemoryRecords(executor, [id])).at(0);
   if (stored) return stored;
-  throw new UserFacingError(`memory ${id} is deleted or unknown`, memoryStrings.memoryDeleted);
+  throw createMemoryDeletedError(id);
 }

@@ -4,7 +4,7 @@ import { readMemoryRecords } from '../records/readRecords';
 import { deleteRecords, writeArchive } from '../records/writeArchive';
 import { deleteExampleRecords } from './removeExample';
 
-/** Deletes memories in one transaction. The example takes its own labels with it. */
+/** Deletes memories in one transaction. Deleting the example also deletes its labels. */
 export function deleteMemories(services: Services, ids: string[]): Promise<void> {
   return writeArchive(services, async (writer) => {
     const memories = await readMemoryRecords(writer.transaction, ids);

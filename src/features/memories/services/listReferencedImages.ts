@@ -1,18 +1,17 @@
-import type { EditedImage } from '@/features/images/types';
+import type { ImageVersion } from '@/features/images/types';
 import { NO_EDITS } from '@/features/images/utils/imageEdits';
 import type { Services } from '@/lib/services/types';
 
 import { listDeletedImageIds } from '../records/purgeDeletedFiles';
 import { queryJson } from '../tables/sql';
 
-type ReferencedImage = Pick<EditedImage, 'id' | 'edits'>;
-type ImageRow = ReferencedImage & { rowId: number };
+type ImageRow = ImageVersion & { rowId: number };
 
-// This runs at launch, so the first screen's queries get a turn between pages.
+// This runs at launch, so the first screen's queries can run between pages.
 const PAGE_SIZE = 1000;
 
 /** Lists every image whose files must stay, including deleted ones that are retained for sync. */
-export async function listReferencedImages(services: Services): Promise<ReferencedImage[]> {
+export async function listReferencedImages(services: Services): Promise<ImageVersion[]> {
   const images: ImageRow[] = [];
   let page: ImageRow[];
   do {

@@ -22,7 +22,7 @@ export function mergeLabels(
     if (target.isExample && !source.isExample) {
       throw new UserFacingError(
         `targetId ${targetId} belongs to the example; expected one of the user's labels`,
-        memoryStrings.exampleMergeTarget(target.name),
+        memoryStrings.formatExampleMergeTarget(target.name),
       );
     }
     await updateRecords(writer, await readLabelRecords(transaction, kind, source.id), (record) =>

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-import type { EditedImage } from '@/features/images/types';
+import type { ImageVersion } from '@/features/images/types';
 import type { Services } from '@/lib/services/types';
 
 import { isTombstone } from '../records/isTombstone';
@@ -34,11 +34,7 @@ export async function writeImageText(
  * Stores the text that was recognised in `image` and marks it `done`. Does nothing when the image
  * has been deleted or its edits have changed meanwhile.
  */
-export function setImageText(
-  services: Services,
-  image: Pick<EditedImage, 'id' | 'edits'>,
-  text: string,
-): Promise<void> {
+export function setImageText(services: Services, image: ImageVersion, text: string): Promise<void> {
   return writeArchive(services, async (writer) => {
     const statement = 'SELECT edits AS json FROM images WHERE id = ?';
     const [storedEdits] = await queryJson(writer.transaction, statement, [image.id]);

@@ -1,3 +1,4 @@
+import { commonStrings } from '@/shared/strings/common';
 import { memoryStrings } from '@/shared/strings/memories';
 
 // A memory date is `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. It is never parsed as an instant, because
@@ -30,8 +31,9 @@ export function isFutureDate(memoryDate: string, today: string): boolean {
   return memoryDate > today;
 }
 
-/** Formats a date to its own precision: "14 Jun 2024", "March 2019" or "1978". */
-export function formatMemoryDate(memoryDate: string, length: 'short' | 'long'): string {
+/** Formats a date to its own precision: "14 Jun 2024", "March 2019", "1978" or "date unknown". */
+export function formatMemoryDate(memoryDate: string | null, length: 'short' | 'long'): string {
+  if (memoryDate === null) return commonStrings.dateUnknown;
   const [year, month, day] = memoryDate.split('-').map(Number);
   if (!month) return String(year);
   const monthName = memoryStrings.monthNames[month - 1];

@@ -12,12 +12,14 @@ import { validateLabelName } from './validateLabelName';
 function validateTitle(title: string): string | null {
   const characterCount = countCharacters(cleanName(title));
   if (characterCount === 0) return memoryStrings.titleRequired;
-  return characterCount > MAX_TITLE_LENGTH ? memoryStrings.titleTooLong(MAX_TITLE_LENGTH) : null;
+  return characterCount > MAX_TITLE_LENGTH
+    ? memoryStrings.formatTitleTooLong(MAX_TITLE_LENGTH)
+    : null;
 }
 
 function validateNotes(notes: string): string | null {
   const isTooLong = countCharacters(notes.trim()) > MAX_NOTES_LENGTH;
-  return isTooLong ? memoryStrings.notesTooLong(MAX_NOTES_LENGTH) : null;
+  return isTooLong ? memoryStrings.formatNotesTooLong(MAX_NOTES_LENGTH) : null;
 }
 
 function validateDate(memoryDate: string, today: string): string | null {

@@ -11,5 +11,7 @@ export function validateLabelName(kind: LabelKind, name: string): string | null 
   const limit = MAX_NAME_LENGTHS[kind];
   if (characterCount === 0) return memoryStrings.nameRequired;
   if (characterCount <= limit) return null;
-  return kind === 'tag' ? memoryStrings.tagTooLong(limit) : memoryStrings.nameTooLong(limit);
+  return kind === 'tag'
+    ? memoryStrings.formatTagTooLong(limit)
+    : memoryStrings.formatNameTooLong(limit);
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Label } from '@/features/memories/types';
+import { formatLabelName } from '@/features/memories/utils/formatLabelName';
 import { Chip } from '@/shared/components/Chip';
 import { ChipGroup } from '@/shared/components/ChipGroup';
-import { commonStrings } from '@/shared/strings/common';
 
 import { useOpenLabel } from '../hooks/useOpenLabel';
 
@@ -17,11 +17,7 @@ export function LabelChips({ kind, labels }: LabelChipsProps): ReactNode {
   return (
     <ChipGroup>
       {labels.map(({ id, name }) => (
-        <Chip
-          key={id}
-          label={kind === 'tag' ? commonStrings.formatTag(name) : name}
-          onPress={() => openLabel(kind, id)}
-        />
+        <Chip key={id} label={formatLabelName(kind, name)} onPress={() => openLabel(kind, id)} />
       ))}
     </ChipGroup>
   );

@@ -11,7 +11,6 @@ import { useServices } from '@/lib/services/ServicesContext';
 import { IconButton } from '@/shared/components/IconButton';
 import { TextButton } from '@/shared/components/TextButton';
 import { commonStrings } from '@/shared/strings/common';
-import { memoryDetailStrings } from '@/shared/strings/memoryDetail';
 import { playLightHaptic } from '@/shared/utils/haptics';
 
 export function MemoryActions({ memory }: { memory: Memory }): ReactNode {
@@ -30,7 +29,7 @@ export function MemoryActions({ memory }: { memory: Memory }): ReactNode {
     <>
       <IconButton
         icon={Heart}
-        label={memory.treasured ? memoryDetailStrings.untreasure : memoryDetailStrings.treasure}
+        label={memory.treasured ? commonStrings.unmarkTreasured : commonStrings.markTreasured}
         color={memory.treasured ? 'treasured' : 'textPrimary'}
         isIconFilled={memory.treasured}
         onPress={toggleTreasured}

@@ -8,6 +8,7 @@ import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { NavigationBar } from '@/shared/components/NavigationBar';
+import { commonStrings } from '@/shared/strings/common';
 import { memoryDetailStrings as strings } from '@/shared/strings/memoryDetail';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
@@ -53,7 +54,7 @@ export function MemoryDetail({
     if (isPending || isDeleting) return <MemorySkeleton width={contentWidth} />;
     return (
       <EmptyState icon={ImageOff} title={strings.missingTitle} message={strings.missingMessage}>
-        <Button variant="secondary" label={strings.goBack} onPress={onClose} />
+        <Button variant="secondary" label={commonStrings.goBack} onPress={onClose} />
       </EmptyState>
     );
   }

@@ -70,7 +70,7 @@ export function MontagePlayer({
               {slide.memory.title}
             </AppText>
             <AppText color="textSecondary" align="center">
-              {memoryDate ? formatMemoryDate(memoryDate, 'long') : commonStrings.dateUnknown}
+              {formatMemoryDate(memoryDate, 'long')}
             </AppText>
           </View>
           <MontageControls

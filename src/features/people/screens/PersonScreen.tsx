@@ -40,7 +40,7 @@ export function PersonScreen({ personId, onClose }: PersonScreenProps): ReactNod
         title={peopleStrings.missingTitle}
         message={peopleStrings.missingMessage}
       >
-        <Button label={peopleStrings.goBack} onPress={closeScreen} />
+        <Button label={commonStrings.goBack} onPress={closeScreen} />
       </EmptyState>
     );
   }

@@ -5,6 +5,7 @@ import { setEditedText } from '@/features/memories/services/setEditedText';
 import type { Memory } from '@/features/memories/types';
 import { confirmAction } from '@/lib/services/alerts';
 import { useServices } from '@/lib/services/ServicesContext';
+import { commonStrings } from '@/shared/strings/common';
 import { recognitionStrings } from '@/shared/strings/recognition';
 
 import { requeueMemoryImages } from '../services/requeueImages';
@@ -30,7 +31,7 @@ const MAX_TEXT_LENGTH = 100_000;
 const DISCARD_CONFIRMATION = {
   title: recognitionStrings.discardTitle,
   message: recognitionStrings.discardMessage,
-  confirmLabel: recognitionStrings.discard,
+  confirmLabel: commonStrings.discard,
   isDestructive: true,
 };
 

@@ -22,7 +22,7 @@ function formatPeople(prefix: string, people: Label[]): string | null {
 
 // The date is not searched, so it is not highlighted.
 function createCaption({ memoryDate }: Memory, name: string, queryTerms: string[]): TextSegment[] {
-  const date = memoryDate ? formatMemoryDate(memoryDate, 'short') : commonStrings.dateUnknown;
+  const date = formatMemoryDate(memoryDate, 'short');
   const unbrokenDate = date.replaceAll(' ', '\u00a0');
   return [
     ...highlightMatches(name, queryTerms),

@@ -7,6 +7,7 @@ import { useServices } from '@/lib/services/ServicesContext';
 import { Chip } from '@/shared/components/Chip';
 import { TextPromptSheet } from '@/shared/components/TextPromptSheet';
 import { commonStrings } from '@/shared/strings/common';
+import { labelActionStrings } from '@/shared/strings/labelActions';
 import { settingsStrings } from '@/shared/strings/settings';
 import { getErrorMessage } from '@/shared/utils/errors';
 
@@ -40,7 +41,7 @@ export function CreateLabelButton({ kind }: { kind: ManagedLabelKind }): ReactNo
       <TextPromptSheet
         visible={isSheetVisible}
         title={createTitle}
-        label={settingsStrings.labels.name}
+        label={labelActionStrings.name}
         submitLabel={commonStrings.add}
         autoCapitalize={kind === 'tag' ? 'none' : 'sentences'}
         error={errorMessage}

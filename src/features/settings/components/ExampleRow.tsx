@@ -6,6 +6,7 @@ import { addExample } from '@/features/memories/services/addExample';
 import { useServices } from '@/lib/services/ServicesContext';
 import { useSetting } from '@/lib/settings/useSetting';
 import { ListRow } from '@/shared/components/ListRow';
+import { commonStrings } from '@/shared/strings/common';
 import { settingsStrings } from '@/shared/strings/settings';
 
 /** Offers the example once the welcome card no longer does. */
@@ -22,7 +23,7 @@ export function ExampleRow(): ReactNode {
   if (!wasOffered || exampleId !== null) return null;
   return (
     <ListRow
-      title={settingsStrings.showExample}
+      title={commonStrings.showExample}
       subtitle={settingsStrings.exampleHint}
       hasChevron
       disabled={isPending}

@@ -2,6 +2,7 @@ import { useRouter, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/shared/components/ListRow';
+import { commonStrings } from '@/shared/strings/common';
 import { settingsStrings } from '@/shared/strings/settings';
 
 import { useManagedLabels, type ManagedLabelKind } from '../hooks/useManagedLabels';
@@ -13,7 +14,7 @@ function LabelsRow({ kind, href }: { kind: ManagedLabelKind; href: Href }): Reac
   return (
     <ListRow
       title={settingsStrings.labels[kind].title}
-      value={labels?.length.toLocaleString('en-GB')}
+      value={labels && commonStrings.formatNumber(labels.length)}
       hasChevron
       onPress={() => router.navigate(href)}
     />

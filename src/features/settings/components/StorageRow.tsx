@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useMemoryCount } from '@/features/memories';
 import { ListRow } from '@/shared/components/ListRow';
+import { commonStrings } from '@/shared/strings/common';
 import { settingsStrings } from '@/shared/strings/settings';
 
 import { useStorageUsage } from '../hooks/useStorageUsage';
@@ -17,7 +18,7 @@ export function StorageRow(): ReactNode {
     <ListRow
       title={settingsStrings.storage.title}
       subtitle={
-        counts && settingsStrings.storage.formatCounts(counts.memoryCount, counts.imageCount)
+        counts && commonStrings.formatMemoryAndPhotoCounts(counts.memoryCount, counts.imageCount)
       }
       value={usage && formatByteCount(usage.total)}
       hasChevron

@@ -9,7 +9,7 @@ interface ManagedLabels {
   retry: () => unknown;
 }
 
-/** The user's own tags or occasions. The example's leave with the example. */
+/** The user's own tags or occasions. The example's labels are excluded. */
 export function useManagedLabels(kind: ManagedLabelKind): ManagedLabels {
   const { data, error, refetch } = useLabels(kind);
   return { labels: data?.filter(({ isExample }) => !isExample), error, retry: refetch };

@@ -22,7 +22,7 @@ async function measureShardedDirectory(
   let byteCount = 0;
   for (const shard of await files.listEntryNames(directory)) {
     byteCount += (await files.getDirectoryInfo(`${directory}/${shard}`)).byteCount;
-    // The native calls are synchronous, so the screen gets a turn after each shard.
+    // The native calls are synchronous, so this yields to the event loop between shards.
     await delay(0, { signal });
   }
   return byteCount;

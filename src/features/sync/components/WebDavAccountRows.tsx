@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { confirmAction } from '@/lib/services/alerts';
 import { useServices } from '@/lib/services/ServicesContext';
 import { ListRow } from '@/shared/components/ListRow';
+import { commonStrings } from '@/shared/strings/common';
 import { syncStrings } from '@/shared/strings/sync';
 
 import { useSyncEngine } from '../SyncContext';
@@ -34,7 +35,7 @@ export function WebDavAccountRows({ account }: { account: WebDavAccount }): Reac
       <ListRow
         title={new URL(account.url).host}
         subtitle={strings.formatConnectedAs(account.userName)}
-        value={strings.change}
+        value={commonStrings.change}
         hasChevron
         onPress={() => router.push('/settings/webdav')}
       />

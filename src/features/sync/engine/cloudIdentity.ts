@@ -1,3 +1,4 @@
+import { JSON_LIST } from '@/features/memories/tables/sql';
 import type { SqlExecutor } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
@@ -13,10 +14,9 @@ function isUniqueToArchive({ kind }: SyncRecord): boolean {
 }
 
 async function hasAnyRecord(executor: SqlExecutor, records: SyncRecord[]): Promise<boolean> {
-  const rows = await executor.query(
-    'SELECT 1 FROM records WHERE id IN (SELECT value FROM json_each(?)) LIMIT 1',
-    [JSON.stringify(records.filter(isUniqueToArchive).map(({ id }) => id))],
-  );
+  const rows = await executor.query(`SELECT 1 FROM records WHERE id IN ${JSON_LIST} LIMIT 1`, [
+    JSON.stringify(records.filter(isUniqueToArchive).map(({ id }) => id)),
+  ]);
   return rows.length > 0;
 }
 
@@ -38,7 +38,7 @@ export async function assertCloudIsKnown(services: Services, pull: PullResult): 
     if (await hasAnyRecord(services.database, records)) return;
     readErrors.push(...errors.filter((error) => getFailureReason(error) !== 'corruptSnapshot'));
   }
-  // A snapshot that may be readable later leaves the question open.
+  // A snapshot that failed to read may hold a known record, so its error takes precedence.
   if (readErrors.length > 0) throw readErrors[0];
 
   // The rows must stop counting as having a second copy.

@@ -1,5 +1,9 @@
 import { storeOriginal } from '@/features/images/services/storeOriginal';
-import { listMissingOriginals, markOriginalsPresent } from '@/features/memories/records/originals';
+import {
+  listMissingOriginals,
+  markOriginalsPresent,
+  type MissingOriginal,
+} from '@/features/memories/records/originals';
 
 import { throwIfFatal } from '../SyncError';
 import { mapConcurrently } from '../utils/mapConcurrently';
@@ -8,10 +12,8 @@ import type { SyncCycle } from './types';
 
 /** After this long no download starts, so that the next cycle can push new changes first. */
 const MAX_DURATION_MS = 60_000;
-/** Each commit refreshes the open screens, so arrivals are committed together. */
+/** Each commit refreshes the open screens, so downloads are committed together. */
 const COMMIT_INTERVAL_MS = 1000;
-
-type MissingOriginal = Awaited<ReturnType<typeof listMissingOriginals>>[number];
 
 /** Returns false if the image failed and is backing off. */
 async function downloadImage(cycle: SyncCycle, image: MissingOriginal): Promise<boolean> {
@@ -40,7 +42,7 @@ export async function downloadImages(cycle: SyncCycle): Promise<void> {
   let committedAt = startedAt;
   let completedCount = 0;
 
-  async function commitArrivals(): Promise<void> {
+  async function commitDownloads(): Promise<void> {
     committedAt = services.getCurrentTime();
     if (uncommittedIds.length > 0) await markOriginalsPresent(services, uncommittedIds.splice(0));
   }
@@ -51,6 +53,6 @@ export async function downloadImages(cycle: SyncCycle): Promise<void> {
     cycle.updateState({ progress: { direction: 'download', completedCount, totalCount } });
     if (await downloadImage(cycle, image)) uncommittedIds.push(image.id);
     completedCount += 1;
-    if (services.getCurrentTime() - committedAt >= COMMIT_INTERVAL_MS) await commitArrivals();
-  }).finally(commitArrivals);
+    if (services.getCurrentTime() - committedAt >= COMMIT_INTERVAL_MS) await commitDownloads();
+  }).finally(commitDownloads);
 }

@@ -2,6 +2,7 @@ import type { OriginalFile } from '@/features/images/types';
 import { getOriginalPath } from '@/features/images/utils/imagePaths';
 import { readRecords } from '@/features/memories/records/readRecords';
 import { listQueuedRecords } from '@/features/memories/records/syncQueue';
+import { JSON_LIST } from '@/features/memories/tables/sql';
 import type { SqlExecutor } from '@/lib/database/types';
 import type { Services } from '@/lib/services/types';
 
@@ -52,7 +53,7 @@ export async function listShardRecordIds(services: Services, shard: Shard): Prom
 async function listFiles(executor: SqlExecutor, memoryIds: string[]): Promise<SyncFile[]> {
   const rows = await executor.query<{ id: string; memoryId: string; original: string }>(
     `SELECT id, memoryId, original FROM images
-     WHERE hasOriginal AND memoryId IN (SELECT value FROM json_each(?))`,
+     WHERE hasOriginal AND memoryId IN ${JSON_LIST}`,
     [JSON.stringify(memoryIds)],
   );
   return rows.map(({ id, memoryId, ...row }) => {

@@ -1,5 +1,7 @@
 import { groupBy, union } from 'es-toolkit';
 
+import { isTombstone } from '@/features/memories/records/isTombstone';
+
 import { getShard } from '../store/cloudLayout';
 import type { Shard } from '../store/types';
 import { getFailureReason, throwIfFatal } from '../SyncError';
@@ -69,7 +71,7 @@ async function pushDeletions(cycle: SyncCycle, tombstoneIds: string[]): Promise<
   for (const id of tombstoneIds) {
     const batch = await readPushBatch(services, [id]);
     const [record] = batch.records;
-    if (!('deletedAt' in record)) continue;
+    if (!isTombstone(record)) continue;
     try {
       await savePushResult(cycle, batch, await store.deleteRecord(record));
       // The deletion may have freed enough space.

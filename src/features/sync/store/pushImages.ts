@@ -1,6 +1,8 @@
 import { countBy } from 'es-toolkit';
 import type { LimitFunction } from 'p-limit';
 
+import { isTombstone } from '@/features/memories/records/isTombstone';
+
 import { getFinalName, isTemporaryName } from '../drive/cloudFiles';
 import type { CloudDrive, CloudFile } from '../drive/types';
 import { throwIfFatal } from '../SyncError';
@@ -21,10 +23,10 @@ function hasTombstone(records: RecordsById, imageName: string): boolean {
   const ids = parseImageName(imageName);
   const memory = ids && records.get(ids.memoryId);
   if (memory?.kind !== 'memory' || !ids) return false;
-  return 'deletedAt' in memory || 'deletedAt' in (memory.images[ids.imageId] ?? {});
+  return isTombstone(memory) || isTombstone(memory.images[ids.imageId] ?? {});
 }
 
-/** Deletes images that have a tombstone and the remains of failed uploads. Returns the rest. */
+/** Deletes images that have a tombstone and failed uploads' temporary files. Returns the rest. */
 async function deleteObsoleteImages(
   drive: CloudDrive,
   { shard, files }: ImagePush,

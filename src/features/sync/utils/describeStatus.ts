@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { syncStrings } from '@/shared/strings/sync';
+import { formatRelativeDay } from '@/shared/utils/formatRelativeDay';
 
 import type { SyncStatus } from '../types';
 
@@ -22,8 +23,6 @@ export function describeStatus(status: SyncStatus): StatusText {
 }
 
 export function describeLastSuccess(succeededAt: number, currentTime: number): string {
-  const time = dayjs(succeededAt);
-  const dayCount = dayjs(currentTime).startOf('day').diff(time.startOf('day'), 'day');
-  const day = [syncStrings.today, syncStrings.yesterday][dayCount] ?? time.format('D MMM YYYY');
-  return syncStrings.formatLastSynced(day, time.format('HH:mm'));
+  const day = formatRelativeDay(succeededAt, currentTime);
+  return syncStrings.formatLastSynced(day, dayjs(succeededAt).format('HH:mm'));
 }

@@ -22,18 +22,22 @@ interface RestorePlan {
   problems: Problem[];
 }
 
+interface LocalRecordRow {
+  id: string;
+  kind: string;
+  deletedAt: number | null;
+  isExample: number;
+}
+
 interface LocalIds {
-  recordsById: Map<string, { kind: string; deletedAt: number | null; isExample: number }>;
+  recordsById: Map<string, LocalRecordRow>;
   memoryIdsByImage: Map<string, string>;
 }
 
 async function readLocalIds({ database }: Services): Promise<LocalIds> {
-  const records = await database.query<{
-    id: string;
-    kind: string;
-    deletedAt: number | null;
-    isExample: number;
-  }>('SELECT id, kind, deletedAt, isExample FROM records');
+  const records = await database.query<LocalRecordRow>(
+    'SELECT id, kind, deletedAt, isExample FROM records',
+  );
   const images = await database.query<{ id: string; memoryId: string }>(
     'SELECT id, memoryId FROM images UNION ALL SELECT id, memoryId FROM deletedImages',
   );
@@ -94,7 +98,7 @@ async function planLabels(
 async function findAbsentImageIds({ files }: Services, plans: MemoryPlan[]): Promise<Set<string>> {
   const imageIds = new Set<string>();
   for (const [index, { record, localRecord }] of plans.entries()) {
-    // File checks are synchronous on a phone, so touches get a turn between pages.
+    // File checks are synchronous on a phone, so this yields to the event loop between pages.
     if (index % RECORDS_PER_QUERY === 0) await delay(0);
     for (const [id, { original }] of Object.entries(record.images)) {
       const isPresent =

@@ -5,13 +5,12 @@ import type { MemoryDetails } from '@/features/memories/types';
 import { FieldError } from '@/shared/components/FieldError';
 import { pickerStrings } from '@/shared/strings/pickers';
 
+import { PICKER_FIELDS } from '../../schema';
 import type { DetailErrors, PickerField } from '../../types';
 import { DetailPickers } from '../pickers/DetailPickers';
 import { DateRow } from './DateRow';
 import { NameListRow } from './NameListRow';
 import { ValueRow } from './ValueRow';
-
-const FIELDS: PickerField[] = ['senders', 'recipients', 'occasion', 'memoryDate', 'tags'];
 
 interface DetailRowsProps {
   details: MemoryDetails;
@@ -61,7 +60,7 @@ export function DetailRows({ details, errors, onChange }: DetailRowsProps): Reac
 
   return (
     <>
-      {FIELDS.map((field) => (
+      {PICKER_FIELDS.map((field) => (
         <Fragment key={field}>
           {renderRow(field)}
           {errors[field] !== undefined && <FieldError message={errors[field]} />}

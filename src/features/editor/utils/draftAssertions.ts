@@ -5,10 +5,6 @@ import { UserFacingError } from '@/shared/utils/errors';
 import type { Draft } from '../types';
 import { getRemainingImageCount } from './draftContent';
 
-export function createMemoryDeletedError(memoryId: string): UserFacingError {
-  return new UserFacingError(`No memory has memoryId ${memoryId}`, memoryStrings.memoryDeleted);
-}
-
 /** The example never syncs, so a photo added to it would have no second copy. */
 export function assertNotExample(draft: Draft): void {
   if (draft.isExample) {
@@ -24,7 +20,7 @@ export function assertCanAddImage(draft: Draft): void {
   if (getRemainingImageCount(draft) === 0) {
     throw new UserFacingError(
       `imageCount is ${draft.content.images.length}; expected fewer than ${MAX_IMAGE_COUNT}`,
-      memoryStrings.tooManyImages(MAX_IMAGE_COUNT),
+      memoryStrings.formatTooManyImages(MAX_IMAGE_COUNT),
     );
   }
 }
