@@ -36,7 +36,8 @@ export function ImageLayer({
     setReloadedPath(path);
   }
 
-  if (isError || image.hasOriginal === false) return fallback;
+  // A copy can outlive a lost original, and is then all that is left of the photo.
+  if (isError || (image.hasOriginal === false && uri === undefined)) return fallback;
   return (
     <Image
       key={reloadedPath}

@@ -1,10 +1,12 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { ArchiveQueryProvider } from '@/lib/query/ArchiveQueryProvider';
 import { ServicesContext } from '@/lib/services/ServicesContext';
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
 import { drawQuadrants, importFixture } from '@test/imageFixtures';
 
+import { ensureThumbnail } from '../services/ensureImageFile';
 import { rotateClockwise } from '../utils/imageEdits';
 import { getOriginalPath, getThumbnailPath } from '../utils/imagePaths';
 import { KeepsakeImage } from './KeepsakeImage';
@@ -52,10 +54,22 @@ it('shows the new thumbnail after a rotation', async () => {
 });
 
 it('shows a placeholder until the original arrives from the cloud', async () => {
+  await services.files.moveFile(getOriginalPath(image), 'cache/download');
   render(createTile({ ...image, hasOriginal: false }));
   expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen();
 
+  await act(() => delay(50));
+  await services.files.moveFile('cache/download', getOriginalPath(image));
   screen.rerender(createTile({ ...image, hasOriginal: true }));
+
+  await expectThumbnailOf(image);
+});
+
+it('shows the remaining copy of an original that was lost', async () => {
+  await ensureThumbnail(services, image);
+  await services.files.deleteFile(getOriginalPath(image));
+
+  render(createTile({ ...image, hasOriginal: false }));
 
   await expectThumbnailOf(image);
 });
