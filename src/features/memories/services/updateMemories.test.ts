@@ -1,7 +1,10 @@
+import { loadArchiveScenario } from '@dev/sampleData/loadArchiveScenario';
 import { addMemory, listLabelCounts, listTitles, readDetails } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
+import { getSampleUri } from '@test/getSampleUri';
 
 import { deleteMemories } from './deleteMemories';
+import { listMemoryIds } from './listMemoryIds';
 import { updateDetails } from './updateDetails';
 import { updateMemories } from './updateMemories';
 
@@ -81,4 +84,15 @@ it('removes on undo a person that it created, unless another memory uses them', 
     ['Ben', 1],
     ['Cal', 1],
   ]);
+});
+
+it('changes 1,000 memories in one transaction', async () => {
+  const largeArchive = await createTestServices();
+  await loadArchiveScenario(largeArchive, '1000', getSampleUri);
+  const runTransaction = jest.spyOn(largeArchive.database, 'runTransaction');
+
+  await updateMemories(largeArchive, await listMemoryIds(largeArchive, {}), { treasured: true });
+
+  expect(runTransaction).toHaveBeenCalledTimes(1);
+  expect(await listMemoryIds(largeArchive, { treasured: true })).toHaveLength(1000);
 });
