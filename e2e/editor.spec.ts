@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { expect, getButton, openApp, pressAlertButton, test } from './support/app';
-import { addNames, openDetailsForm } from './support/editor';
+import { addNames, startFirstMemory } from './support/editor';
 import { CARD_PHOTOS } from './support/imageEditor';
 
 /** Lists the files of the preview's document and cache directories. */
@@ -38,11 +38,9 @@ async function expectNoStoredFiles(page: Page): Promise<void> {
   await expect(async () => expect(await listStoredFiles(page)).toEqual([])).toPass();
 }
 
-async function startMemory(page: Page, fileNames = ['ferry-ticket-front.jpg']): Promise<void> {
+async function startMemory(page: Page, fileNames?: string[]): Promise<void> {
   await openApp(page);
-  await getButton(page, 'Add your first memory').click();
-  await openDetailsForm(page, fileNames);
-  await page.getByLabel('Title').fill('Garden card');
+  await startFirstMemory(page, 'Garden card', fileNames);
 }
 
 async function saveMemory(page: Page): Promise<void> {

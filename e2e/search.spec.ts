@@ -1,19 +1,8 @@
 import { expect, getButton, openApp, test } from './support/app';
-import { openDetailsForm } from './support/editor';
-
-const RECOGNITION_TIMEOUT_MS = 90_000;
+import { addRecognizedCard } from './support/editor';
 
 test('an imported card is found by its recognised text', async ({ page }) => {
-  await openApp(page);
-  await getButton(page, 'Add your first memory').click();
-  await openDetailsForm(page, ['retirement-sailboat-front.jpg']);
-  await page.getByLabel('Title').fill('Sailboat card');
-  await getButton(page, 'Save memory').click();
-  await expect(page.getByText('Read from the photos')).toBeVisible({
-    timeout: RECOGNITION_TIMEOUT_MS,
-  });
-
-  await getButton(page, /^Back/).click();
+  await addRecognizedCard(page);
   await page.getByRole('tab', { name: 'Search' }).click();
   await page.getByRole('searchbox').pressSequentially('retire');
 

@@ -14,6 +14,8 @@ import type { LabelKind, MemoryDetails, MemoryImage, MemoryQuery } from '@/featu
 import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
 import type { Services } from '@/lib/services/types';
 
+import { drawSolid, importFixture } from './imageFixtures';
+
 const STUB_ORIGINAL = { extension: 'jpg', byteCount: 1, md5: '0'.repeat(32), width: 3, height: 4 };
 
 export const TILTED_CORNERS = [
@@ -51,6 +53,24 @@ export async function addMemory(
   return id;
 }
 
+let imageWidth = 20;
+
+/** Stores a small JPEG. Each has a width of its own, and so a checksum of its own. */
+export async function storeRenderableImage(services: Services, role: ImageRole) {
+  const source = drawSolid(imageWidth++, 20).jpeg({ quality: 50 });
+  return { ...(await importFixture(services, source)), role };
+}
+
+/** Saves a memory whose images can be rendered, as recognition and backup require. */
+export async function addRenderableMemory(
+  services: Services,
+  details: Partial<MemoryDetails> = {},
+  roles: ImageRole[] = ['front'],
+): Promise<string> {
+  const images = await Promise.all(roles.map((role) => storeRenderableImage(services, role)));
+  return addMemory(services, details, images);
+}
+
 export async function readContent(services: Services, id: string) {
   return getMemoryContent(await getMemory(services, id));
 }
@@ -63,9 +83,17 @@ export async function readRecord(services: Services, id: string) {
   return (await readRecords(services.database, [id]))[0].record;
 }
 
-export async function setImages(services: Services, id: string, images: MemoryImage[]) {
+export async function updateImages(
+  services: Services,
+  id: string,
+  getImages: (images: MemoryImage[]) => MemoryImage[],
+) {
   const before = await readContent(services, id);
-  await updateMemory(services, id, before, { ...before, images });
+  await updateMemory(services, id, before, { ...before, images: getImages(before.images) });
+}
+
+export function setImages(services: Services, id: string, images: MemoryImage[]) {
+  return updateImages(services, id, () => images);
 }
 
 export async function listTitles(services: Services, query: MemoryQuery = {}) {

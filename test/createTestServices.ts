@@ -7,10 +7,11 @@ import { join } from 'node:path';
 import { createAppServices, type AppServices } from '@/appServices';
 import { createServices } from '@/lib/services/createServices';
 import type { Adapters } from '@/lib/services/types';
+import { createFakeSyncServices } from '@dev/createFakeSyncServices';
+import { createFakeCloud } from '@dev/fakeSyncStore';
 
 import { createInMemoryStorage } from './createInMemoryStorage';
 import { createTestBackupServices } from './createTestBackupServices';
-import { createTestSyncServices } from './createTestSyncServices';
 import { createFakeAlerts, type FakeAlerts } from './fakeAlerts';
 import { createFakePhotoLibrary, type FakePhotoLibrary } from './fakePhotoLibrary';
 import { createFakeRecognizer, type FakeRecognizer } from './fakeRecognizer';
@@ -51,7 +52,7 @@ export async function createTestServices(
     ...overrides,
   });
   const appServices = await createAppServices(services, {
-    createSyncServices: createTestSyncServices,
+    createSyncServices: () => createFakeSyncServices(services, createFakeCloud('signedOut')),
     createBackupServices: createTestBackupServices,
   });
   return { ...appServices, rootDirectory } as TestServices;

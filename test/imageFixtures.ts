@@ -6,6 +6,11 @@ import sharp, { type Sharp } from 'sharp';
 
 import { importImage } from '@/features/images/services/importImage';
 import type { EditedImage, ImageEdits, RgbaImage } from '@/features/images/types';
+import {
+  getOriginalPath,
+  getRenderedPath,
+  getThumbnailPath,
+} from '@/features/images/utils/imagePaths';
 import type { StoredPath } from '@/lib/services/fileStorage';
 import type { PickedPhoto } from '@/lib/services/photoLibrary';
 import type { Services } from '@/lib/services/types';
@@ -76,4 +81,11 @@ export function getCornerColors(image: RgbaImage): string[] {
       ),
     ),
   );
+}
+
+/** Lists, sorted, the original, rendered copy and thumbnail of each image. */
+export function listImagePaths(images: EditedImage[]): string[] {
+  return images
+    .flatMap((image) => [getOriginalPath(image), getRenderedPath(image), getThumbnailPath(image)])
+    .sort();
 }

@@ -84,3 +84,8 @@ export async function listFaultOutcomes<Result, State>(
   }
   return outcomes;
 }
+
+/** For tests that inject failures, whose causes the app logs. */
+export function silenceWarnings() {
+  beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation());
+}

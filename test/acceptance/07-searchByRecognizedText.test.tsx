@@ -4,15 +4,16 @@ import { themeColors } from '@/shared/theme/colors';
 import { addMemory } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 import { createFakeRecognizer } from '@test/fakeRecognizer';
-import { addRecognizableMemory } from '@test/recognitionFixtures';
 import { renderApp } from '@test/renderApp';
+
+import { addRenderableMemory } from '../archiveFixtures';
 
 it('finds a card by the text in its image, and highlights the match', async () => {
   const services = await createTestServices({
     recognizer: createFakeRecognizer('Happy retirement'),
   });
   await addMemory(services, { title: 'Ferry ticket' });
-  await addRecognizableMemory(services, { title: 'Sailboat card' });
+  await addRenderableMemory(services, { title: 'Sailboat card' });
   await renderApp(services, '/search');
 
   fireEvent.changeText(await screen.findByLabelText('Search memories'), 'retire');

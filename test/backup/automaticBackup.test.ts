@@ -1,7 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import fs from 'node:fs';
-import { join } from 'node:path';
 
 import { getBackupStatus, setAutomaticBackup } from '@/features/backup/services/backupStatus';
 import { createTask } from '@/features/backup/services/createTask';
@@ -10,13 +9,14 @@ import { listLabels } from '@/features/memories/services/listLabels';
 import { renameLabel } from '@/features/memories/services/renameLabel';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
+import { addRenderableMemory } from '../archiveFixtures';
 import { restartServices } from '../createTestServices';
 import {
-  addMemory,
   backUpTo,
   createArchive,
   createBackedUpArchive,
   findFiles,
+  readIndexPage,
 } from './backupFixtures';
 
 const DEBOUNCE_DELAY_MS = 5;
@@ -54,15 +54,15 @@ describe('automatic backup', () => {
     const { services, directory } = await createRememberedBackup();
     const task = startTask(services);
 
-    await addMemory(services, 'Drawing');
+    await addRenderableMemory(services, { title: 'Drawing' });
     await waitForRun(task);
 
     expect(findFiles(directory, /drawing/)).toHaveLength(3);
   });
 
-  it('catches up at launch', async () => {
+  it('copies pending changes at launch', async () => {
     const { services } = await createRememberedBackup();
-    await addMemory(services, 'Drawing');
+    await addRenderableMemory(services, { title: 'Drawing' });
     const restarted = await restartServices(services);
 
     await waitForRun(startTask(restarted));
@@ -90,13 +90,13 @@ describe('automatic backup', () => {
 
     await waitForRun(startTask(services));
 
-    expect(fs.readFileSync(join(rootPath, 'index.html'), 'utf8')).toContain('<dd>Granny</dd>');
+    expect(readIndexPage(rootPath)).toContain('<dd>Granny</dd>');
   });
 
   it('retries a disconnected drive only on return to the foreground', async () => {
     const { services, rootPath } = await createRememberedBackup();
     fs.renameSync(rootPath, `${rootPath} disconnected`);
-    await addMemory(services, 'Drawing');
+    await addRenderableMemory(services, { title: 'Drawing' });
     const task = startTask(services);
     await waitForRun(task);
     await delay(20 * DEBOUNCE_DELAY_MS);
@@ -127,7 +127,7 @@ describe('automatic backup', () => {
     await setAutomaticBackup(services, false);
     const task = startTask(services);
 
-    await addMemory(services, 'Drawing');
+    await addRenderableMemory(services, { title: 'Drawing' });
     await delay(20 * DEBOUNCE_DELAY_MS);
 
     expect(task.run).not.toHaveBeenCalled();

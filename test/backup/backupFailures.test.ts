@@ -7,9 +7,10 @@ import { CancelledError } from '@/features/backup/utils/cancellation';
 import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
+import { addRenderableMemory } from '../archiveFixtures';
 import { createTestServices } from '../createTestServices';
+import { silenceWarnings } from '../injectFaults';
 import {
-  addMemory,
   alterFile,
   backUpTo,
   createArchive,
@@ -20,7 +21,6 @@ import {
   readAllRecords,
   readChecksums,
   restoreFrom,
-  silenceWarnings,
 } from './backupFixtures';
 
 silenceWarnings();
@@ -35,12 +35,13 @@ function failWrite(services, failingNumber, message = 'EIO') {
   });
 }
 
-describe('a backup that goes wrong', () => {
+describe('a backup with failures or concurrent changes', () => {
   it('is incomplete and keeps the earlier date when the seventh of ten writes fails', async () => {
     const { services, directory } = await createBackedUpArchive();
     const { completedAt } = await getBackupStatus(services);
     // Three files for each memory, and index.html.
-    for (const title of ['First', 'Second', 'Third']) await addMemory(services, title);
+    for (const title of ['First', 'Second', 'Third'])
+      await addRenderableMemory(services, { title });
 
     const report = await backUpTo(failWrite(services, 7), directory);
 
@@ -147,7 +148,7 @@ describe('a backup that goes wrong', () => {
   it('writes nothing to a backup of a newer format', async () => {
     const { services, directory, rootPath } = await createBackedUpArchive();
     editJson(join(rootPath, 'keepsake-archive.json'), (marker) => (marker.formatVersion = 2));
-    await addMemory(services, 'Drawing');
+    await addRenderableMemory(services, { title: 'Drawing' });
     const expectedChecksums = readChecksums(directory);
 
     await expect(backUpTo(services, directory)).rejects.toThrow('formatVersion is 2');
@@ -180,7 +181,7 @@ describe('a backup that goes wrong', () => {
     expect(await getBackupStatus(services)).toMatchObject({ changedCount: 1 });
   });
 
-  it('skips a memory that is deleted before its turn', async () => {
+  it('skips a memory that is deleted before it is copied', async () => {
     const { services, directory, ticketId } = await createArchive();
     const deletingServices = interceptWrites(services, async (writeNumber, write) => {
       if (writeNumber === 3) await deleteMemories(services, [ticketId]);

@@ -1,43 +1,15 @@
-import { noop } from 'es-toolkit';
 import fs from 'node:fs';
 import { join } from 'node:path';
 
 import { backUpArchive } from '@/features/backup/services/backUpArchive';
 import { previewRestore } from '@/features/backup/services/previewRestore';
 import { restoreArchive } from '@/features/backup/services/restoreArchive';
-import { EMPTY_DETAILS } from '@/features/memories/schema';
-import { createMemory } from '@/features/memories/services/createMemory';
-import { getMemory } from '@/features/memories/services/getMemory';
-import { updateMemory } from '@/features/memories/services/updateMemory';
 import { queryJson } from '@/features/memories/tables/sql';
-import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
 
+import { addRenderableMemory } from '../archiveFixtures';
 import { getFileMd5, toDirectoryEntry } from '../createTestBackupServices';
 import { createTestServices } from '../createTestServices';
-import { drawSolid, importFixture } from '../imageFixtures';
 import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
-
-let imageWidth = 20;
-
-/** Each image has a width of its own, and so a checksum of its own. */
-export async function createImage(services, role) {
-  return {
-    ...(await importFixture(services, drawSolid(imageWidth++, 20).jpeg({ quality: 50 }))),
-    role,
-  };
-}
-
-export async function addMemory(services, title, { roles = ['front'], ...details } = {}) {
-  const id = services.createId();
-  const images = await Promise.all(roles.map((role) => createImage(services, role)));
-  await createMemory(services, id, { details: { ...EMPTY_DETAILS, title, ...details }, images });
-  return id;
-}
-
-export async function updateImages(services, memoryId, update) {
-  const before = getMemoryContent(await getMemory(services, memoryId));
-  await updateMemory(services, memoryId, before, { ...before, images: update(before.images) });
-}
 
 export function backUpTo(services, directory, options = {}) {
   return backUpArchive(
@@ -59,12 +31,9 @@ export async function restoreFrom(services, directory, options = {}) {
 /** "Robin", from Edith, with a front and a back; "Ticket", with a front; and an empty directory. */
 export async function createArchive() {
   const services = await createTestServices();
-  const robinId = await addMemory(services, 'Robin', {
-    roles: ['front', 'back'],
-    memoryDate: '1987-12',
-    senders: ['Edith'],
-  });
-  const ticketId = await addMemory(services, 'Ticket');
+  const robinDetails = { title: 'Robin', memoryDate: '1987-12', senders: ['Edith'] };
+  const robinId = await addRenderableMemory(services, robinDetails, ['front', 'back']);
+  const ticketId = await addRenderableMemory(services, { title: 'Ticket' });
   const directory = createTemporaryDirectory();
   return { services, robinId, ticketId, directory, rootPath: join(directory, 'Keepsake Archive') };
 }
@@ -90,6 +59,10 @@ export function readChecksums(directory, pattern = /./) {
   return Object.fromEntries(
     findFiles(directory, pattern).map((path) => [path.slice(directory.length), getFileMd5(path)]),
   );
+}
+
+export function readIndexPage(rootPath) {
+  return fs.readFileSync(join(rootPath, 'index.html'), 'utf8');
 }
 
 export function editJson(path, edit) {
@@ -127,9 +100,4 @@ export function interceptWrites(services, onWrite) {
       onWrite(++writeCount, () => exportFile(source, uri, name), join(uri, name)),
   };
   return { ...services, externalStorage };
-}
-
-/** For tests that cause failures on purpose, whose causes are logged. */
-export function silenceWarnings() {
-  beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(noop));
 }

@@ -2,23 +2,22 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import fs from 'node:fs';
 import { join } from 'node:path';
 
-import { createSyncEngine } from '@/features/sync/engine/createSyncEngine';
 import { deleteMemories } from '@/features/memories/services/deleteMemories';
-import { createFakeSyncServices } from '@dev/createFakeSyncServices';
 import { createFakeCloud } from '@dev/fakeSyncStore';
 
 import { toDirectoryEntry } from '../createTestBackupServices';
 import { pressButton, renderApp } from '../renderApp';
+import { createFakeCloudDevice, runCycles } from '../sync/devices';
 import { createArchive, createBackedUpArchive } from './backupFixtures';
 
-function answerPickerWith(services, directory) {
+function stubDirectoryPicker(services, directory) {
   services.externalStorage.pickDirectory = async () => toDirectoryEntry(directory);
 }
 
 describe('the Backup screen', () => {
   it('backs up to the picked directory and shows the result', async () => {
     const { services, directory } = await createArchive();
-    answerPickerWith(services, directory);
+    stubDirectoryPicker(services, directory);
     await renderApp(services, '/settings/backup');
     await screen.findByText('2 memories are only on this device');
 
@@ -31,7 +30,7 @@ describe('the Backup screen', () => {
   it('names the memories that an incomplete backup lacks', async () => {
     const { services, directory } = await createArchive();
     fs.rmSync(join(services.rootDirectory, 'documents/originals'), { recursive: true });
-    answerPickerWith(services, directory);
+    stubDirectoryPicker(services, directory);
     await renderApp(services, '/settings/backup');
 
     await pressButton('Back up now');
@@ -45,7 +44,7 @@ describe('the Restore screen', () => {
   it('brings back a deleted memory once asked to', async () => {
     const { services, directory, robinId } = await createBackedUpArchive();
     await deleteMemories(services, [robinId]);
-    answerPickerWith(services, directory);
+    stubDirectoryPicker(services, directory);
     await renderApp(services, '/settings/restore');
 
     await pressButton('Choose the folder');
@@ -62,19 +61,13 @@ describe('the Restore screen', () => {
   it('pulls first, so it knows what another device has deleted', async () => {
     const { services, freshServices, directory, robinId } = await createBackedUpArchive();
     const cloud = createFakeCloud('online');
-    const otherEngine = createSyncEngine({
-      ...services,
-      ...createFakeSyncServices(services, cloud),
-    });
+    const otherDevice = await createFakeCloudDevice(cloud, services);
     freshServices.externalStorage.pickDirectory = async () => {
       await deleteMemories(services, [robinId]);
-      await otherEngine.runCycle();
+      await runCycles(otherDevice);
       return toDirectoryEntry(directory);
     };
-    await renderApp(
-      { ...freshServices, ...createFakeSyncServices(freshServices, cloud) },
-      '/settings/restore',
-    );
+    await renderApp(await createFakeCloudDevice(cloud, freshServices), '/settings/restore');
 
     await pressButton('Choose the folder');
 

@@ -8,16 +8,14 @@ import { addExample } from '@/features/memories/services/addExample';
 import { renameLabel } from '@/features/memories/services/renameLabel';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
-import { getLabelId } from '../archiveFixtures';
-import { createTestServices } from '../createTestServices';
 import {
-  addMemory,
-  backUpTo,
-  createArchive,
-  createBackedUpArchive,
-  createImage,
+  addRenderableMemory,
+  getLabelId,
+  storeRenderableImage,
   updateImages,
-} from './backupFixtures';
+} from '../archiveFixtures';
+import { createTestServices } from '../createTestServices';
+import { backUpTo, createArchive, createBackedUpArchive } from './backupFixtures';
 
 async function getStatusLine(services, now = Date.now()) {
   return describeLastBackup(await getBackupStatus(services), now);
@@ -65,7 +63,7 @@ describe('the line in Settings', () => {
   it('counts new and edited memories as changed since', async () => {
     const { services, robinId } = await createBackedUpArchive();
     await updateDetails(services, robinId, { treasured: true });
-    await addMemory(services, 'Drawing');
+    await addRenderableMemory(services, { title: 'Drawing' });
 
     expect(await getStatusLine(services)).toMatch(/^Last backup \w+, 2 memories changed since$/);
   });
@@ -94,7 +92,7 @@ describe('countUnprotectedMemories', () => {
 
   it('counts a memory with a new image as not backed up', async () => {
     const { services, robinId } = await createBackedUpArchive();
-    const image = await createImage(services, 'inside');
+    const image = await storeRenderableImage(services, 'inside');
     await updateImages(services, robinId, (images) => [...images, image]);
 
     expect(await countUnprotectedMemories(services)).toMatchObject({ notBackedUpCount: 1 });
@@ -113,7 +111,8 @@ describe('countUnprotectedMemories', () => {
 
 describe('the Gallery notice', () => {
   async function addMemories(services, memoryCount) {
-    for (const index of range(memoryCount)) await addMemory(services, `Card ${index}`);
+    for (const index of range(memoryCount))
+      await addRenderableMemory(services, { title: `Card ${index}` });
   }
 
   async function isNoticeDue(services, elapsedDayCount = 0) {

@@ -4,9 +4,9 @@ import { basename, dirname, join } from 'node:path';
 import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
+import { addRenderableMemory, updateImages } from '../archiveFixtures';
 import { restartServices } from '../createTestServices';
 import {
-  addMemory,
   alterFile,
   backUpTo,
   createBackedUpArchive,
@@ -14,8 +14,8 @@ import {
   interceptWrites,
   listImageCounts,
   readChecksums,
+  readIndexPage,
   restoreFrom,
-  updateImages,
 } from './backupFixtures';
 
 async function listWrittenNames(services, directory) {
@@ -26,10 +26,6 @@ async function listWrittenNames(services, directory) {
   });
   await backUpTo(observedServices, directory);
   return names;
-}
-
-function readIndexPage(rootPath) {
-  return fs.readFileSync(join(rootPath, 'index.html'), 'utf8');
 }
 
 describe('a later backup to the same directory', () => {
@@ -134,7 +130,7 @@ describe('a later backup to the same directory', () => {
 
   it('keeps the memories of another device in index.html', async () => {
     const { freshServices, directory, rootPath } = await createBackedUpArchive();
-    await addMemory(freshServices, 'Drawing');
+    await addRenderableMemory(freshServices, { title: 'Drawing' });
 
     await backUpTo(freshServices, directory);
 

@@ -4,18 +4,17 @@ import { CancelledError } from '@/features/backup/utils/cancellation';
 import { getOriginalPath } from '@/features/images/utils/imagePaths';
 import { listLiveImages } from '@/features/memories/records/recordImages';
 
+import { addRenderableMemory } from '../archiveFixtures';
 import { createTestServices, listStoredFiles } from '../createTestServices';
-import { FAULT_MODES, listFaultOutcomes } from '../injectFaults';
+import { FAULT_MODES, listFaultOutcomes, silenceWarnings } from '../injectFaults';
 import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
 import {
-  addMemory,
   backUpTo,
   createBackedUpArchive,
   listImageCounts,
   readAllRecords,
   readChecksums,
   restoreFrom,
-  silenceWarnings,
 } from './backupFixtures';
 
 silenceWarnings();
@@ -39,7 +38,10 @@ describe('an interrupted restore', () => {
     async (_name, faultMode) => {
       const services = await createTestServices();
       const directory = createTemporaryDirectory();
-      await addMemory(services, 'Robin', { roles: ['front', 'back'], senders: ['Edith'] });
+      await addRenderableMemory(services, { title: 'Robin', senders: ['Edith'] }, [
+        'front',
+        'back',
+      ]);
       await backUpTo(services, directory);
       const restoreBackup = (target) => restoreFrom(target, directory);
 

@@ -8,6 +8,7 @@ import { listLabels } from '@/features/memories/services/listLabels';
 import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
+import { updateImages } from '../archiveFixtures';
 import { restartServices } from '../createTestServices';
 import {
   backUpTo,
@@ -15,9 +16,9 @@ import {
   listImageCounts,
   readAllRecords,
   readChecksums,
+  readIndexPage,
   restoreFrom,
   summarizeBackup,
-  updateImages,
 } from './backupFixtures';
 
 const WHOLE_ARCHIVE = [
@@ -166,8 +167,6 @@ describe('deleted memories and images', () => {
     await restoreFrom(freshServices, directory, WITH_DELETED);
 
     expect(await listImageCounts(freshServices)).toEqual(WHOLE_ARCHIVE);
-    expect(fs.readFileSync(join(rootPath, 'index.html'), 'utf8').match(/<article>/g)).toHaveLength(
-      2,
-    );
+    expect(readIndexPage(rootPath).match(/<article>/g)).toHaveLength(2);
   });
 });

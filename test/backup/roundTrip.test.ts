@@ -8,19 +8,17 @@ import { listLabels } from '@/features/memories/services/listLabels';
 import { mergeLabels } from '@/features/memories/services/mergeLabels';
 import { loadArchiveScenario } from '@dev/sampleData/loadArchiveScenario';
 
-import { readContent, TILTED_CORNERS } from '../archiveFixtures';
+import { addRenderableMemory, readContent, TILTED_CORNERS, updateImages } from '../archiveFixtures';
 import { createTestServices, listStoredFiles } from '../createTestServices';
 import { getSampleUri } from '../getSampleUri';
 import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
 import {
-  addMemory,
   backUpTo,
   createArchive,
   findFiles,
   readAllRecords,
   readChecksums,
   restoreFrom,
-  updateImages,
 } from './backupFixtures';
 
 describe('the sample archive, backed up and restored on a fresh install', () => {
@@ -37,7 +35,7 @@ describe('the sample archive, backed up and restored on a fresh install', () => 
       '祝奶奶生日快乐',
       '../../CON',
     ]) {
-      await addMemory(source, title, { notes: '../notes', tags: ['/tag'] });
+      await addRenderableMemory(source, { title, notes: '../notes', tags: ['/tag'] });
     }
     await createLabel(source, 'tag', 'unused');
     const [firstPerson, secondPerson] = (await listLabels(source, 'person')).filter(

@@ -1,8 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
-import sharp from 'sharp';
-
 import { addPhotos } from '@/features/editor/services/addImages';
 import { waitForCornerDetection } from '@/features/editor/services/cornerDetection';
 import { getDraft } from '@/features/editor/services/draftStore';
@@ -10,35 +5,23 @@ import { updateDraftDetails } from '@/features/editor/services/editDraft';
 import { recoverDrafts } from '@/features/editor/services/recoverDrafts';
 import { saveDraft } from '@/features/editor/services/saveDraft';
 import { startDraft } from '@/features/editor/services/startDraft';
-import {
-  getOriginalPath,
-  getRenderedPath,
-  getThumbnailPath,
-} from '@/features/images/utils/imagePaths';
 import type { MemoryDetails, MemoryImage } from '@/features/memories/types';
 
 import { restartServices, type TestServices } from '../createTestServices';
 import { createPickedPhoto } from '../fakePhotoLibrary';
-import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
-
-function writeTemporaryFile(fileName: string, content: Buffer | string): string {
-  const path = join(createTemporaryDirectory(), fileName);
-  writeFileSync(path, content);
-  return pathToFileURL(path).href;
-}
+import { drawSolid, writePhoto } from '../imageFixtures';
 
 /** Writes small, plain JPEG files, in which corner detection finds no paper. */
 export async function createPhotoUris(count: number): Promise<string[]> {
-  const bytes = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  return Array.from({ length: count }, (_, index) =>
-    writeTemporaryFile(`photo-${index + 1}.jpg`, bytes),
+  const bytes = await drawSolid(40, 30, 'teal').jpeg().toBuffer();
+  return Array.from(
+    { length: count },
+    (_, index) => writePhoto(bytes, `photo-${index + 1}.jpg`).uri,
   );
 }
 
 export function createUnreadableUri(fileName: string): string {
-  return writeTemporaryFile(fileName, 'This is text, not an image.');
+  return writePhoto('This is text, not an image.', fileName).uri;
 }
 
 export async function addTestPhotos(services: TestServices, draftId: string, count: number) {
@@ -68,13 +51,6 @@ export async function createSavedMemory(...args: Parameters<typeof createDraft>)
 
 export function getDraftImages(services: TestServices, draftId: string): MemoryImage[] {
   return getDraft(services, draftId).content.images;
-}
-
-/** Lists, sorted, the original, rendered copy and thumbnail of each image. */
-export function listImagePaths(images: MemoryImage[]): string[] {
-  return images
-    .flatMap((image) => [getOriginalPath(image), getRenderedPath(image), getThumbnailPath(image)])
-    .sort();
 }
 
 /** Restarts the app and waits for its launch recovery. */

@@ -6,7 +6,7 @@ import { getMemory } from '@/features/memories/services/getMemory';
 import type { Memory, MemoryDetails, MemoryImage } from '@/features/memories/types';
 import type { Services } from '@/lib/services/types';
 
-import { addMemory, readContent, setImages } from '../archiveFixtures';
+import { addMemory, updateImages } from '../archiveFixtures';
 
 /** Stores an original whose bytes repeat its id. Sync never decodes an image. */
 async function storeImage(services: Services, byteCount = 4000): Promise<MemoryImage> {
@@ -30,7 +30,7 @@ export async function addSyncableMemory(
 
 export async function addImage(services: Services, memoryId: string): Promise<MemoryImage> {
   const image = await storeImage(services);
-  await setImages(services, memoryId, [...(await readContent(services, memoryId)).images, image]);
+  await updateImages(services, memoryId, (images) => [...images, image]);
   return image;
 }
 
@@ -39,12 +39,7 @@ export async function removeImage(
   memoryId: string,
   imageId: string,
 ): Promise<void> {
-  const { images } = await readContent(services, memoryId);
-  await setImages(
-    services,
-    memoryId,
-    images.filter(({ id }) => id !== imageId),
-  );
+  await updateImages(services, memoryId, (images) => images.filter(({ id }) => id !== imageId));
 }
 
 /** Lists, sorted, the ids of the memory's images whose original is stored with the right bytes. */

@@ -42,7 +42,7 @@ describe('a corrupt snapshot', () => {
     expect(listCloudPaths(cloud, 'records')).toContain(corruptPath);
   });
 
-  it('does not hold up the records of its shard', async () => {
+  it('does not block the records of its shard', async () => {
     await updateDetails(phone, card.id, { title: 'Edited' });
 
     await runCycles(phone, tablet);
@@ -128,7 +128,7 @@ describe('a damaged image in the cloud', () => {
     expect((await getMemory(tablet, card.id)).images).toMatchObject([{ hasOriginal: false }]);
   });
 
-  it('does not hold up other images', async () => {
+  it('does not block other images', async () => {
     const otherMemory = await addSyncableMemory(phone);
     await runCycles(phone);
     cloud.filesByPath.delete(imagePath);
@@ -208,7 +208,7 @@ it('names a memory that cannot be uploaded, and syncs the others', async () => {
   await expectMemoryIntact(tablet, otherMemory);
 });
 
-it('reports a full device, and downloads the image once there is room', async () => {
+it('reports a full device, and downloads the image once there is free space', async () => {
   jest.spyOn(tablet.files, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
 
   expect(await runCycles(tablet)).toBe('Unavailable – this device is full');

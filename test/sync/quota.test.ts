@@ -41,7 +41,7 @@ it('retries at once on "Sync now"', async () => {
   expect(await phone.engine.syncNow()).toEqual({ state: 'upToDate' });
 });
 
-it('goes on pulling', async () => {
+it('continues to pull', async () => {
   await runCycles(phone);
 
   expect(await listIntactImageIds(phone, syncedMemory.id)).toEqual(
@@ -49,7 +49,7 @@ it('goes on pulling', async () => {
   );
 });
 
-it('goes on deleting', async () => {
+it('continues to push deletions', async () => {
   await runCycles(phone);
   await deleteMemories(phone, [syncedMemory.id]);
 

@@ -1,3 +1,5 @@
+import { EMPTY_DETAILS } from '@/features/memories/schema';
+
 import { renderIndexPage } from './renderIndexPage';
 
 function createEntry(id, details = {}, fileName = 'front.jpg') {
@@ -5,18 +7,7 @@ function createEntry(id, details = {}, fileName = 'front.jpg') {
     id,
     createdAt: 0,
     relativePath: '2019/card',
-    details: {
-      title: id,
-      memoryDate: null,
-      occasion: null,
-      senders: [],
-      recipients: [],
-      tags: [],
-      notes: '',
-      treasured: false,
-      recognizedText: '',
-      ...details,
-    },
+    details: { ...EMPTY_DETAILS, title: id, recognizedText: '', ...details },
     images: [{ role: 'front', originalName: fileName, displayedName: fileName }],
   };
 }

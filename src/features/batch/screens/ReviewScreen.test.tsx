@@ -18,6 +18,7 @@ const typeTitle = async (text) =>
 beforeEach(async () => {
   services = await createTestServices();
   memoryId = await createSavedMemory(services, 1, { title: 'Keepsake 1' });
+  fakeCamera.takePicture = async () => ({ uri: (await createPhotoUris(1))[0] });
 });
 
 it('saves a typed title', async () => {
@@ -66,7 +67,6 @@ it('undoes a rotation on Reset crop', async () => {
 
 it('replaces a retaken image', async () => {
   const { id: initialImageId } = await readImage();
-  fakeCamera.takePicture = async () => ({ uri: (await createPhotoUris(1))[0] });
   await openReview();
 
   await pressButton('Retake');
@@ -78,7 +78,6 @@ it('replaces a retaken image', async () => {
 
 it('retakes an image again after the first retake could not be saved', async () => {
   const { id: initialImageId } = await readImage();
-  fakeCamera.takePicture = async () => ({ uri: (await createPhotoUris(1))[0] });
   await openReview();
   await pressButton('Retake');
   const { moveFile } = services.files;

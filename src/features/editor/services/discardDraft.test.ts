@@ -10,8 +10,8 @@ import {
   createPhotoUris,
   createSavedMemory,
   getDraftImages,
-  listImagePaths,
 } from '@test/editor/draftFixtures';
+import { listImagePaths } from '@test/imageFixtures';
 
 import { addCapturedImage } from './addImages';
 import { waitForCornerDetection } from './cornerDetection';

@@ -13,10 +13,10 @@ import {
   createPhotoUris,
   createSavedMemory,
   getDraftImages,
-  listImagePaths,
   relaunchApp,
 } from '@test/editor/draftFixtures';
 import { createPickedPhoto } from '@test/fakePhotoLibrary';
+import { listImagePaths } from '@test/imageFixtures';
 
 import { waitForCornerDetection } from './cornerDetection';
 import { getDraft, listDrafts } from './draftStore';

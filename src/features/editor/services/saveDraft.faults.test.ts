@@ -10,9 +10,9 @@ import {
   createDraft,
   createSavedMemory,
   getDraftImages,
-  listImagePaths,
 } from '@test/editor/draftFixtures';
-import { FAULT_MODES, listFaultOutcomes } from '@test/injectFaults';
+import { listImagePaths } from '@test/imageFixtures';
+import { FAULT_MODES, listFaultOutcomes, silenceWarnings } from '@test/injectFaults';
 
 import { discardDraft } from './discardDraft';
 import { findDraft } from './draftStore';
@@ -60,10 +60,7 @@ function listOutcomes(source, draftId, operation, faultMode) {
   );
 }
 
-beforeAll(() => {
-  // A clean-up that fails after the commit logs a warning.
-  jest.spyOn(console, 'warn').mockImplementation();
-});
+silenceWarnings();
 
 describe.each([
   ['a new memory', createNewDraft],

@@ -3,16 +3,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addMemory } from '@test/archiveFixtures';
 import { createTestServices, restartServices } from '@test/createTestServices';
 import { pressTab, renderGallery } from '@test/gallery/renderGallery';
+import { listVisibleTexts } from '@test/listVisibleTexts';
 import { findAlert, pressButton, renderApp } from '@test/renderApp';
 import { setWindow } from '@test/setWindow';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function expectTitles(expectedTitles) {
-  return waitFor(() => {
-    const titles = screen.queryAllByText(/^\w+ card$/).map((title) => title.props.children);
-    expect(titles).toEqual(expectedTitles);
-  });
+  return waitFor(() => expect(listVisibleTexts(/^\w+ card$/)).toEqual(expectedTitles));
 }
 
 describe('filters', () => {

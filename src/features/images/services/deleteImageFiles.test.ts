@@ -1,10 +1,10 @@
 import { delay } from 'es-toolkit';
 
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
-import { drawQuadrants, importFixture } from '@test/imageFixtures';
+import { drawQuadrants, importFixture, listImagePaths } from '@test/imageFixtures';
 
 import { rotateClockwise } from '../utils/imageEdits';
-import { getOriginalPath, getRenderedPath, getThumbnailPath } from '../utils/imagePaths';
+import { getOriginalPath } from '../utils/imagePaths';
 import { deleteImageFiles, deleteOutdatedCopies } from './deleteImageFiles';
 import { ensureImageFile, ensureRenderedCopy, ensureThumbnail } from './ensureImageFile';
 import { removeOrphanedFiles } from './removeOrphanedFiles';
@@ -23,12 +23,6 @@ async function addImage() {
   return renderCopies(await importFixture(services, drawQuadrants().jpeg()));
 }
 
-function listPaths(editedImage) {
-  return [getThumbnailPath, getOriginalPath, getRenderedPath].map((getPath) =>
-    getPath(editedImage),
-  );
-}
-
 beforeEach(async () => {
   services = await createTestServices();
   image = await addImage();
@@ -42,7 +36,7 @@ describe('deleteImageFiles', () => {
 
     await deleteImageFiles(services, [image.id]);
 
-    expect(listStoredFiles(services)).toEqual(listPaths(otherImage));
+    expect(listStoredFiles(services)).toEqual(listImagePaths([otherImage]));
   });
 });
 
@@ -52,7 +46,7 @@ describe('deleteOutdatedCopies', () => {
 
     await deleteOutdatedCopies(services, [rotatedImage]);
 
-    expect(listStoredFiles(services)).toEqual(listPaths(rotatedImage));
+    expect(listStoredFiles(services)).toEqual(listImagePaths([rotatedImage]));
   });
 });
 
@@ -63,7 +57,7 @@ describe('removeOrphanedFiles', () => {
 
     await removeOrphanedFiles(services, async () => [image]);
 
-    expect(listStoredFiles(services)).toEqual(listPaths(image));
+    expect(listStoredFiles(services)).toEqual(listImagePaths([image]));
   });
 
   it('keeps the copies of both the saved and the draft edits of an image', async () => {

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 describe('importImage', () => {
-  it('stores the unchanged bytes and leaves the source file', async () => {
+  it('stores the unchanged bytes', async () => {
     const bytes = await drawQuadrants().jpeg().toBuffer();
     const photo = writePhoto(bytes);
 
@@ -24,6 +24,13 @@ describe('importImage', () => {
 
     expect(listStoredFiles(services)).toEqual([getOriginalPath(image)]);
     expect(bytes.equals(await services.files.readBytes(getOriginalPath(image)))).toBe(true);
+  });
+
+  it('leaves the source file', async () => {
+    const photo = writePhoto(await drawQuadrants().jpeg().toBuffer());
+
+    await importImage(services, photo);
+
     expect(existsSync(fileURLToPath(photo.uri))).toBe(true);
   });
 
@@ -115,7 +122,7 @@ describe('importImage', () => {
 });
 
 describe('importCapturedImage', () => {
-  it('moves the file and reads its upright size without decoding', async () => {
+  it('reads the upright size without decoding', async () => {
     const { uri } = writePhoto(
       await drawQuadrants().withMetadata({ orientation: 6 }).jpeg().toBuffer(),
     );
@@ -123,7 +130,14 @@ describe('importCapturedImage', () => {
     const image = await importCapturedImage(services, uri);
 
     expect(image.original).toMatchObject({ width: 200, height: 400 });
-    expect(existsSync(fileURLToPath(uri))).toBe(false);
     expect(decodeImage).not.toHaveBeenCalled();
+  });
+
+  it('moves the temporary file', async () => {
+    const { uri } = writePhoto(await drawQuadrants().jpeg().toBuffer());
+
+    await importCapturedImage(services, uri);
+
+    expect(existsSync(fileURLToPath(uri))).toBe(false);
   });
 });

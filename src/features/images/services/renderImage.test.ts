@@ -165,7 +165,7 @@ describe('colour', () => {
   });
 });
 
-it('writes a JPEG without location metadata and leaves the original unchanged', async () => {
+it('writes a JPEG without location metadata', async () => {
   const source = drawQuadrants().withExif({
     IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' },
   });
@@ -177,5 +177,13 @@ it('writes a JPEG without location metadata and leaves the original unchanged', 
     Buffer.from(await services.files.readBytes(path)),
   ).metadata();
   expect({ format, exif }).toEqual({ format: 'jpeg', exif: undefined });
+});
+
+it('leaves the original unchanged', async () => {
+  const source = drawQuadrants().withExif({ IFD3: { GPSLatitudeRef: 'N' } });
+  const image = await importFixture(services, source.jpeg(), { warmth: 20 });
+
+  await ensureRenderedCopy(services, image);
+
   expect(await services.files.getMd5(getOriginalPath(image))).toBe(image.original.md5);
 });

@@ -13,7 +13,7 @@ import {
   takeQueuedRecords,
 } from '@test/archiveFixtures';
 import { createTestServices, listStoredFiles, restartServices } from '@test/createTestServices';
-import { FAULT_MODES, listFaultOutcomes } from '@test/injectFaults';
+import { FAULT_MODES, listFaultOutcomes, silenceWarnings } from '@test/injectFaults';
 
 import { countMemories } from '../services/countMemories';
 import { deleteLabel } from '../services/deleteLabel';
@@ -48,9 +48,9 @@ async function expectAtomicWrite(faultMode, operation, expectedChanges) {
   ]);
 }
 
+silenceWarnings();
+
 beforeAll(async () => {
-  // A clean-up that fails after the commit logs a warning.
-  jest.spyOn(console, 'warn').mockImplementation();
   source = await createTestServices();
   const robinImages = await storeStubImages(source, 2);
   ticketImages = await storeStubImages(source, 1);

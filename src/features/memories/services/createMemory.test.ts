@@ -76,7 +76,7 @@ it('does not bring back a deleted memory', async () => {
   await expect(createMemory(services, id, await createContent())).rejects.toThrow('deleted');
 });
 
-it('keeps the image order and takes the first front as the cover', async () => {
+it('keeps the image order', async () => {
   const images = await Promise.all(
     ['back', 'front', 'front'].map((role) => storeStubImage(services, role)),
   );
@@ -84,17 +84,17 @@ it('keeps the image order and takes the first front as the cover', async () => {
   const memory = await getMemory(services, await addMemory(services, {}, images));
 
   expect(memory.images).toEqual(images.map((image) => ({ ...image, hasOriginal: true })));
-  expect(memory.cover.id).toBe(images[1].id);
 });
 
-it('takes the first image as the cover when there is no front', async () => {
-  const images = await Promise.all(
-    ['extra', 'inside'].map((role) => storeStubImage(services, role)),
-  );
+it.each([
+  ['the first front', ['back', 'front', 'front'], 1],
+  ['the first image, when there is no front,', ['extra', 'inside'], 0],
+])('takes %s as the cover', async (_name, roles, expectedIndex) => {
+  const images = await Promise.all(roles.map((role) => storeStubImage(services, role)));
 
   const memory = await getMemory(services, await addMemory(services, {}, images));
 
-  expect(memory.cover.id).toBe(images[0].id);
+  expect(memory.cover.id).toBe(images[expectedIndex].id);
 });
 
 it.each([

@@ -96,13 +96,21 @@ describe('details', () => {
 });
 
 describe('images', () => {
-  it('adds, reorders and removes images, and deletes the removed file', async () => {
+  it('adds, reorders and removes images in one update', async () => {
     const [first, removed, last, added] = await storeStubImages(services, 4);
     const id = await addMemory(services, {}, [first, removed, last]);
 
     await setImages(services, id, [last, added, first]);
 
     expect((await readContent(services, id)).images).toEqual([last, added, first]);
+  });
+
+  it('deletes only the file of a removed image', async () => {
+    const [first, removed, last, added] = await storeStubImages(services, 4);
+    const id = await addMemory(services, {}, [first, removed, last]);
+
+    await setImages(services, id, [last, added, first]);
+
     expect(listStoredFiles(services)).toEqual([first, last, added].map(getOriginalPath).sort());
   });
 

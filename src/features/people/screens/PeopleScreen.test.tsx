@@ -29,13 +29,20 @@ it('explains how people appear when there are none', async () => {
   expect(await screen.findByText('No one here yet')).toBeOnTheScreen();
 });
 
-it('lists a few people alphabetically with their counts, and no filter', async () => {
+it('lists people alphabetically with their counts', async () => {
   await addMemory(services, { senders: ['Zoë'], recipients: ['Émile'] });
   await addMemory(services, { recipients: ['Zoë'] });
 
   await renderApp(services, '/people');
 
   await waitFor(() => expect(listRowLabels()).toEqual(['Émile, 1 memory', 'Zoë, 2 memories']));
+});
+
+it('has no filter for a few people', async () => {
+  await addMemory(services, { senders: ['Zoë'], recipients: ['Émile'] });
+  await renderApp(services, '/people');
+  await screen.findByText('Zoë');
+
   expect(screen.queryByLabelText('Find a person')).toBeNull();
 });
 

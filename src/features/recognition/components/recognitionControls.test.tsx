@@ -2,11 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getMemory } from '@/features/memories/services/getMemory';
 import { setEditedText } from '@/features/memories/services/setEditedText';
-import { listTitles } from '@test/archiveFixtures';
+import { addRenderableMemory, listTitles } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 import { createFakeRecognizer } from '@test/fakeRecognizer';
-import { addRecognizableMemory, suspendNextRecognition } from '@test/recognitionFixtures';
 import { findAlert, pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { suspendNextRecognition } from '@test/suspendNextRecognition';
 
 import { recognizePendingImages } from '../services/recognitionQueue';
 
@@ -25,7 +25,7 @@ async function typeText(text, buttonName = 'Edit text') {
 
 beforeEach(async () => {
   services = await createTestServices({ recognizer: createFakeRecognizer(TEXT) });
-  memoryId = await addRecognizableMemory(services);
+  memoryId = await addRenderableMemory(services);
 });
 
 describe('RecognizedTextCard', () => {

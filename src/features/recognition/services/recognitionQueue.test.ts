@@ -8,10 +8,16 @@ import { markOriginalsPresent } from '@/features/memories/records/originals';
 import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { setEditedText } from '@/features/memories/services/setEditedText';
-import { listTitles, readContent, setImages, takeQueuedRecords } from '@test/archiveFixtures';
+import {
+  addRenderableMemory,
+  listTitles,
+  readContent,
+  setImages,
+  takeQueuedRecords,
+} from '@test/archiveFixtures';
 import { createTestServices, restartServices } from '@test/createTestServices';
 import { createFakeRecognizer } from '@test/fakeRecognizer';
-import { addRecognizableMemory, suspendNextRecognition } from '@test/recognitionFixtures';
+import { suspendNextRecognition } from '@test/suspendNextRecognition';
 
 import { recognizePendingImages, startRecognitionQueue } from './recognitionQueue';
 import { requeueAllImages } from './requeueImages';
@@ -44,7 +50,7 @@ beforeEach(async () => {
 });
 
 it('recognises the rendered copies and joins their text in role order', async () => {
-  const id = await addRecognizableMemory(services, {}, ['back', 'extra', 'front', 'inside']);
+  const id = await addRenderableMemory(services, {}, ['back', 'extra', 'front', 'inside']);
   const { images } = await getMemory(services, id);
   recognizeText.mockImplementation(
     async (uri) => images.find((image) => uri.endsWith(getRenderedPath(image))).role,
@@ -57,7 +63,7 @@ it('recognises the rendered copies and joins their text in role order', async ()
 });
 
 it('keeps the text of the other images searchable when one fails', async () => {
-  const id = await addRecognizableMemory(services, {}, ['front', 'back']);
+  const id = await addRenderableMemory(services, {}, ['front', 'back']);
   recognizeText.mockRejectedValueOnce(new Error('Recognition failed'));
 
   await recognizePendingImages(services);
@@ -70,7 +76,7 @@ it('keeps the text of the other images searchable when one fails', async () => {
 });
 
 it('resumes after the process ends once', async () => {
-  const id = await addRecognizableMemory(services);
+  const id = await addRenderableMemory(services);
   await crashDuringRecognition();
 
   await recognizePendingImages(services);
@@ -79,8 +85,8 @@ it('resumes after the process ends once', async () => {
 });
 
 it('fails an image that ends the process twice, and continues with the next', async () => {
-  const olderId = await addRecognizableMemory(services);
-  const newerId = await addRecognizableMemory(services);
+  const olderId = await addRenderableMemory(services);
+  const newerId = await addRenderableMemory(services);
   await crashDuringRecognition();
   await crashDuringRecognition();
 
@@ -91,19 +97,19 @@ it('fails an image that ends the process twice, and continues with the next', as
 });
 
 it('keeps text that was edited during recognition', async () => {
-  const id = await addRecognizableMemory(services);
+  const id = await addRenderableMemory(services);
   await recognizeDuring(() => setEditedText(services, id, 'Typed'));
   expect((await getMemory(services, id)).recognizedText).toBe('Typed');
 });
 
 it('drops the result for a memory that was deleted during recognition', async () => {
-  const id = await addRecognizableMemory(services);
+  const id = await addRenderableMemory(services);
   await recognizeDuring(() => deleteMemories(services, [id]));
   expect(await getMemory(services, id)).toBeNull();
 });
 
 it('recognises an image again when its edits changed during recognition', async () => {
-  const id = await addRecognizableMemory(services);
+  const id = await addRenderableMemory(services);
   const [image] = (await readContent(services, id)).images;
   await recognizeDuring(() =>
     setImages(services, id, [{ ...image, edits: rotateClockwise(image.edits) }]),
@@ -113,7 +119,7 @@ it('recognises an image again when its edits changed during recognition', async 
 
 it('waits for an original that has not arrived', async () => {
   const otherDevice = await createTestServices({ files: services.files });
-  const id = await addRecognizableMemory(otherDevice);
+  const id = await addRenderableMemory(otherDevice);
   await applyRecords(services, await takeQueuedRecords(otherDevice), { source: 'cloud' });
 
   await recognizePendingImages(services);
@@ -126,7 +132,7 @@ it('waits for an original that has not arrived', async () => {
 });
 
 it('emits one change event for 20 seconds of a re-run', async () => {
-  await addRecognizableMemory(services, {}, Array(10).fill('extra'));
+  await addRenderableMemory(services, {}, Array(10).fill('extra'));
   await recognizePendingImages(services);
   await requeueAllImages(services);
   recognizeText.mockClear();
@@ -142,8 +148,8 @@ it('emits one change event for 20 seconds of a re-run', async () => {
   expect(onChange).toHaveBeenCalledTimes(1);
 });
 
-it('reports changed text at once during a re-run, so that sync learns of it', async () => {
-  await addRecognizableMemory(services, {}, ['front', 'back']);
+it('reports changed text at once during a re-run, so that sync pushes it', async () => {
+  await addRenderableMemory(services, {}, ['front', 'back']);
   await recognizePendingImages(services);
   await requeueAllImages(services);
   recognizeText.mockClear().mockResolvedValue('Other text');
@@ -159,7 +165,7 @@ it('reports changed text at once during a re-run, so that sync learns of it', as
 });
 
 it('leaves an image pending when the disk is too full to render it', async () => {
-  const id = await addRecognizableMemory(services);
+  const id = await addRenderableMemory(services);
   services.files.getFreeByteCount = async () => 0;
 
   await expect(recognizePendingImages(services)).rejects.toThrow('ENOSPC');
@@ -181,9 +187,9 @@ describe('a started queue', () => {
 
   it('starts the next image only when the current one has finished', async () => {
     const suspended = suspendNextRecognition(services);
-    await addRecognizableMemory(services);
+    await addRenderableMemory(services);
     const finishRecognition = await suspended;
-    const id = await addRecognizableMemory(services);
+    const id = await addRenderableMemory(services);
     await delay(100);
     expect(recognizeText).toHaveBeenCalledTimes(1);
 
@@ -205,7 +211,7 @@ describe('a started queue', () => {
     services.archiveChanges.emit();
     await waitFor(() => expect(onError).toHaveBeenCalledWith(error));
 
-    const id = await addRecognizableMemory(services);
+    const id = await addRenderableMemory(services);
 
     await waitFor(async () => expect((await getMemory(services, id)).ocrStatus).toBe('done'));
   });

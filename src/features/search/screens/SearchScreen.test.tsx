@@ -3,10 +3,9 @@ import { delay } from 'es-toolkit';
 
 import { deleteLabel } from '@/features/memories/services/deleteLabel';
 import { mergeLabels } from '@/features/memories/services/mergeLabels';
-import { getLabelId } from '@test/archiveFixtures';
+import { addRenderableMemory, getLabelId } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 import { recognizePendingImages } from '@/features/recognition/services/recognitionQueue';
-import { addRecognizableMemory } from '@test/recognitionFixtures';
 import { pressButton, renderApp } from '@test/renderApp';
 
 let services;
@@ -24,19 +23,19 @@ async function selectFilter(chipName, optionName) {
 
 beforeEach(async () => {
   services = await createTestServices();
-  await addRecognizableMemory(services, {
+  await addRenderableMemory(services, {
     title: 'Robin in snow',
     senders: ['Rose'],
     occasion: 'Holiday',
     memoryDate: '1987',
   });
-  await addRecognizableMemory(services, {
+  await addRenderableMemory(services, {
     title: 'Ferry ticket',
     senders: ['Ben'],
     tags: ['boats'],
     memoryDate: '1994-08',
   });
-  await addRecognizableMemory(services, {
+  await addRenderableMemory(services, {
     title: 'Rocket drawing',
     treasured: true,
     memoryDate: '2020',

@@ -7,7 +7,7 @@ const PHRASE = 'the card from Rose with the robin';
 
 let services;
 
-async function search(query) {
+async function runSearch(query) {
   const [{ matchCount }, ...results] = (await searchMemories(services, query)).items;
   return { matchCount, titles: results.map(({ memory }) => memory.title) };
 }
@@ -22,7 +22,7 @@ describe('partial matches', () => {
     await addMemory(services, { title: 'Winter', notes: 'A robin on a rose' });
     await addMemory(services, { title: 'Rose garden' });
 
-    expect(await search({ text: PHRASE })).toEqual({
+    expect(await runSearch({ text: PHRASE })).toEqual({
       matchCount: 0,
       titles: ['Robin in snow', 'Winter', 'Rose garden'],
     });
@@ -32,23 +32,23 @@ describe('partial matches', () => {
     await addMemory(services, { title: 'Snow', senders: ['Rose'] });
     await addMemory(services, { title: 'The card from Ben, with love' });
 
-    expect(await search({ text: PHRASE })).toEqual({ matchCount: 0, titles: ['Snow'] });
+    expect(await runSearch({ text: PHRASE })).toEqual({ matchCount: 0, titles: ['Snow'] });
   });
 
   it('matches a name that is typed as a possessive', async () => {
     await addMemory(services, { title: 'Snow', senders: ['Edith'] });
-    expect((await search({ text: 'edith’s robin' })).titles).toEqual(['Snow']);
+    expect((await runSearch({ text: 'edith’s robin' })).titles).toEqual(['Snow']);
   });
 
   it('lists none for stop words alone', async () => {
     await addMemory(services, { title: 'The ferry' });
-    expect(await search({ text: 'the card from' })).toEqual({ matchCount: 0, titles: [] });
+    expect(await runSearch({ text: 'the card from' })).toEqual({ matchCount: 0, titles: [] });
   });
 
   it('applies the filters', async () => {
     await addMemory(services, { title: 'Robin', treasured: true });
     await addMemory(services, { title: 'Rose' });
-    expect((await search({ text: PHRASE, treasured: true })).titles).toEqual(['Robin']);
+    expect((await runSearch({ text: PHRASE, treasured: true })).titles).toEqual(['Robin']);
   });
 
   it('continues on the next page', async () => {
@@ -73,7 +73,7 @@ describe('filters without text', () => {
     );
     const tagIds = [await getLabelId(services, 'tag', 'art')];
 
-    expect(await search({ personIds, tagIds })).toEqual({
+    expect(await runSearch({ personIds, tagIds })).toEqual({
       matchCount: 2,
       titles: ['Received', 'Sent'],
     });
@@ -83,6 +83,6 @@ describe('filters without text', () => {
     for (const memoryDate of ['1977-12-31', '1978', '2019-03', null]) {
       await addMemory(services, { title: String(memoryDate), memoryDate });
     }
-    expect((await search({ fromYear: 1978, toYear: 9999 })).titles).toEqual(['2019-03', '1978']);
+    expect((await runSearch({ fromYear: 1978, toYear: 9999 })).titles).toEqual(['2019-03', '1978']);
   });
 });

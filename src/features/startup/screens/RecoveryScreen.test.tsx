@@ -1,20 +1,15 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { Text } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createTestServices } from '@test/createTestServices';
 import { pressButton, renderApp } from '@test/renderApp';
+import { renderComponent } from '@test/renderComponent';
 
 import { LaunchGate } from '../components/LaunchGate';
 
-// Jest has no native view to report the insets.
 const renderGate = (load) =>
-  render(
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <LaunchGate load={load}>{(text) => <Text>{text}</Text>}</LaunchGate>
-    </SafeAreaInsetsContext>,
-  );
+  renderComponent(<LaunchGate load={load}>{(text) => <Text>{text}</Text>}</LaunchGate>);
 
 it('names the cause of a failed launch', async () => {
   renderGate(() => Promise.reject(new Error('database or disk is full')));

@@ -3,10 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { EMPTY_DETAILS } from '@/features/memories/schema';
 import { createLabel } from '@/features/memories/services/createLabel';
 import { setEditedText } from '@/features/memories/services/setEditedText';
-import { readDetails } from '@test/archiveFixtures';
+import { addRenderableMemory, readDetails } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 import { createFakeRecognizer } from '@test/fakeRecognizer';
-import { addRecognizableMemory } from '@test/recognitionFixtures';
 import { pressButton, renderApp } from '@test/renderApp';
 
 const TEXT = 'Happy Birthday\n14th June 2024\nLove,\nRose';
@@ -18,7 +17,7 @@ let memoryId;
 beforeEach(async () => {
   services = await createTestServices({ recognizer: createFakeRecognizer(TEXT) });
   await createLabel(services, 'person', 'Rose');
-  memoryId = await addRecognizableMemory(services, INITIAL_DETAILS);
+  memoryId = await addRenderableMemory(services, INITIAL_DETAILS);
 });
 
 it.each([

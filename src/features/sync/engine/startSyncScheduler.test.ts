@@ -119,30 +119,33 @@ it('retries a full quota by itself after an hour', async () => {
   expect(getStatusLine()).toBe('Up to date');
 });
 
-it('shows "Syncing" with progress, and accepts edits, during a slow cycle', async () => {
-  cloud.behavior = 'slow';
-  await updateDetails(device, card.id, { title: 'Edited' });
-  await advanceTime(4000);
-  expect(getStatusLine()).toBe('Syncing');
-  expect(device.engine.state.getState().progress).toMatchObject({
-    completedCount: 0,
-    totalCount: 1,
+describe('during a slow cycle', () => {
+  beforeEach(async () => {
+    cloud.behavior = 'slow';
+    await updateDetails(device, card.id, { title: 'Edited' });
+    await advanceTime(4000);
   });
 
-  await updateDetails(device, card.id, { notes: 'Typed meanwhile' });
-  await advanceTime(30_000);
+  it('shows "Syncing" with progress', () => {
+    expect(getStatusLine()).toBe('Syncing');
+    expect(device.engine.state.getState().progress).toMatchObject({
+      completedCount: 0,
+      totalCount: 1,
+    });
+  });
 
-  expect(getCloudText()).toContain('Typed meanwhile');
-});
+  it('accepts an edit and pushes it afterwards', async () => {
+    await updateDetails(device, card.id, { notes: 'Typed meanwhile' });
+    await advanceTime(30_000);
 
-it('cancels a running cycle when sync is turned off', async () => {
-  cloud.behavior = 'slow';
-  await updateDetails(device, card.id, { title: 'Edited' });
-  await advanceTime(4000);
+    expect(getCloudText()).toContain('Typed meanwhile');
+  });
 
-  await device.settings.saveState({ syncEnabled: false });
-  expect(getStatusLine()).toBe('Off');
-  await advanceTime(5 * MINUTE_MS);
+  it('cancels the cycle when sync is turned off', async () => {
+    await device.settings.saveState({ syncEnabled: false });
+    expect(getStatusLine()).toBe('Off');
 
-  expect(getCloudText()).not.toContain('Edited');
+    await advanceTime(5 * MINUTE_MS);
+    expect(getCloudText()).not.toContain('Edited');
+  });
 });

@@ -28,7 +28,7 @@ it('shows placeholders, and not the empty state, while loading', async () => {
   expect(screen.queryByText('Your years will gather here')).toBeNull();
 });
 
-it('invites a first memory when the archive is empty', async () => {
+it('shows the empty state and Add when the archive is empty', async () => {
   await renderApp(services, '/timeline');
 
   expect(await screen.findByText('Your years will gather here')).toBeOnTheScreen();

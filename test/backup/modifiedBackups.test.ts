@@ -4,9 +4,9 @@ import { basename, dirname, join } from 'node:path';
 
 import { updateDetails } from '@/features/memories/services/updateDetails';
 
+import { addRenderableMemory } from '../archiveFixtures';
 import { createTestServices } from '../createTestServices';
 import {
-  addMemory,
   backUpTo,
   createArchive,
   createBackedUpArchive,
@@ -23,7 +23,7 @@ function addSystemFiles(rootPath) {
   }
 }
 
-function saveJsonAsWindowsDoes(rootPath) {
+function addByteOrderMarksAndCrlf(rootPath) {
   for (const path of findFiles(rootPath, /\.json$/)) {
     fs.writeFileSync(path, `\uFEFF${fs.readFileSync(path, 'utf8').replaceAll('\n', '\r\n')}`);
   }
@@ -43,7 +43,7 @@ function copyDirectory(path) {
   fs.cpSync(path, `${path} copy`, { recursive: true });
 }
 
-describe('a backup that people have handled', () => {
+describe('a backup that was modified outside the app', () => {
   it.each([
     ['it is renamed', (path) => fs.renameSync(path, join(dirname(path), 'Omas Grüße 100%'))],
     ['it lies beside a copy of itself', copyDirectory],
@@ -53,7 +53,7 @@ describe('a backup that people have handled', () => {
       (path) => fs.renameSync(getRobinPath(path), join(path, 'Favourite')),
     ],
     ['operating systems have added files', addSystemFiles],
-    ['its JSON has a byte-order mark and CRLF', saveJsonAsWindowsDoes],
+    ['its JSON has a byte-order mark and CRLF', addByteOrderMarksAndCrlf],
     ['a provider has appended .txt', (path) => renameFiles(path, (name) => `${name}.txt`)],
     ['its file names are upper case', (path) => renameFiles(path, (name) => name.toUpperCase())],
     ['its files have lost their names', (path) => renameFiles(path, (_name, index) => `${index}`)],
@@ -66,9 +66,9 @@ describe('a backup that people have handled', () => {
       'it holds unrelated JSON',
       (path) => fs.writeFileSync(join(getRobinPath(path), 'photo.json'), '{"rating":5}'),
     ],
-  ])('restores equal records when %s', async (_name, handleBackup) => {
+  ])('restores equal records when %s', async (_name, modifyBackup) => {
     const { services, freshServices, directory, rootPath } = await createBackedUpArchive();
-    handleBackup(rootPath);
+    modifyBackup(rootPath);
 
     expect((await restoreFrom(freshServices, directory)).problems).toEqual([]);
     expect(await readAllRecords(freshServices)).toEqual(await readAllRecords(services));
@@ -110,7 +110,7 @@ describe('a provider that hides names', () => {
     const otherServices = hideNames(await createTestServices());
     await restoreFrom(otherServices, directory);
     await updateDetails(otherServices, robinId, { treasured: true });
-    await addMemory(otherServices, 'Wreath', { memoryDate: '1987' });
+    await addRenderableMemory(otherServices, { title: 'Wreath', memoryDate: '1987' });
 
     expect((await backUpTo(otherServices, directory)).problems).toEqual([]);
     expect((await backUpTo(services, directory)).problems).toEqual([]);
