@@ -1,9 +1,9 @@
+import type { Size } from '@/lib/services/imageCodec';
+
 import type { RgbaImage } from '../../types';
 
-export type GridSize = { width: number; height: number };
-
 /** One value per pixel, in row-major order. */
-export type Channel = GridSize & { values: Int16Array };
+export type Channel = Size & { values: Int16Array };
 
 /** Rec. 601 luma, 0 to 255. */
 export function convertToGrayscale({ data, width, height }: RgbaImage): Channel {
@@ -37,7 +37,7 @@ export function convertToOpponentColors(image: RgbaImage): Channel[] {
 }
 
 /** Index of the pixel nearest to (x, y), clamped to the image. */
-export function getPixelIndex({ width, height }: GridSize, x: number, y: number): number {
+export function getPixelIndex({ width, height }: Size, x: number, y: number): number {
   'worklet';
   const column = x < 0 ? 0 : x > width - 1 ? width - 1 : (x + 0.5) | 0;
   const row = y < 0 ? 0 : y > height - 1 ? height - 1 : (y + 0.5) | 0;

@@ -1,4 +1,5 @@
-import type { GridSize } from './colorChannels';
+import type { Size } from '@/lib/services/imageCodec';
+
 import type { EdgeMap, EdgePoint } from './edgeMap';
 import { getAbsoluteCosine, getSignedDistance, type Line } from './lineGeometry';
 
@@ -68,7 +69,7 @@ export function measureLineSupport(edgeMap: EdgeMap, line: Line): SupportedLine 
 }
 
 /** The image's borders, with outward normals. Integer coordinates are pixel centres. */
-export function createBorderLines({ width, height }: GridSize): SupportedLine[] {
+export function createBorderLines({ width, height }: Size): SupportedLine[] {
   'worklet';
   return [
     { normalX: 0, normalY: -1, offset: 0.5 },

@@ -1,5 +1,6 @@
+import type { Size } from '@/lib/services/imageCodec';
+
 import type { Point } from '../../types';
-import type { GridSize } from './colorChannels';
 import { getNormalCosine, getSignedArea, intersectLines, type Line } from './lineGeometry';
 import type { SupportedLine } from './lineSupport';
 import { scoreSide, type Side } from './sideScore';
@@ -23,7 +24,7 @@ type LineNode = {
   successors: LineNode[];
 };
 
-function findCorner(first: Line, second: Line, { width, height }: GridSize): Point | null {
+function findCorner(first: Line, second: Line, { width, height }: Size): Point | null {
   'worklet';
   const sine = first.normalX * second.normalY - first.normalY * second.normalX;
   if (sine < MIN_CORNER_SINE) return null;
@@ -32,7 +33,7 @@ function findCorner(first: Line, second: Line, { width, height }: GridSize): Poi
   return overflow > MAX_CORNER_OVERFLOW ? null : corner;
 }
 
-function createLineGraph(lines: SupportedLine[], size: GridSize): LineNode[] {
+function createLineGraph(lines: SupportedLine[], size: Size): LineNode[] {
   'worklet';
   const nodes = lines.map((line, index): LineNode => {
     const corners = lines.map((nextLine) => findCorner(line, nextLine, size));
@@ -75,7 +76,7 @@ function collectCycles(first: LineNode, second: LineNode, cycles: Side[][]): voi
  * Every plausible quadrilateral that four of the lines enclose, highest score first.
  * The normals of `lines` must point away from the paper.
  */
-export function findQuadrilaterals(lines: SupportedLine[], size: GridSize): Quadrilateral[] {
+export function findQuadrilaterals(lines: SupportedLine[], size: Size): Quadrilateral[] {
   'worklet';
   const cycles: Side[][] = [];
   for (const first of createLineGraph(lines, size)) {
