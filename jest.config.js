@@ -16,13 +16,13 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
-  globalSetup: '<rootDir>/test/globalSetup.js',
-  testEnvironment: '<rootDir>/test/environment.js',
+  globalSetup: '<rootDir>/test/jest/globalSetup.js',
+  testEnvironment: '<rootDir>/test/jest/environment.js',
   setupFiles: [
     '@shopify/react-native-skia/jestSetup.js',
     'react-native-gesture-handler/jestSetup.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${esmPackages.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

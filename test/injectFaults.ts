@@ -2,7 +2,7 @@ import { mapValues, range } from 'es-toolkit';
 
 import { createInMemoryStorage } from './createInMemoryStorage';
 import { restartServices, type TestServices } from './createTestServices';
-import { relaunchApp } from './editor/draftFixtures';
+import { relaunchApp } from './draftFixtures';
 
 type FaultMode = (callIndex: number, faultIndex: number) => boolean;
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../createTestServices';
-import { pressTab } from '../gallery/renderGallery';
-import { renderApp } from '../renderApp';
+import { renderApp } from '../screens/renderApp';
+import { pressControl } from '../screens/screenActions';
 
 describe('a fresh install', () => {
   beforeEach(async () => renderApp(await createTestServices()));
@@ -14,12 +14,12 @@ describe('a fresh install', () => {
   });
 
   it('has an empty Timeline', async () => {
-    await pressTab('Timeline');
+    await pressControl('tab', 'Timeline');
     expect(await screen.findByText('Your years will gather here')).toBeOnTheScreen();
   });
 
   it('has an empty People list', async () => {
-    await pressTab('People');
+    await pressControl('tab', 'People');
     expect(await screen.findByText('No one here yet')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listLabelCounts, listTitles } from '../archiveFixtures';
 import { createTestServices, listStoredFiles } from '../createTestServices';
-import { pressButton, renderApp } from '../renderApp';
+import { renderApp } from '../screens/renderApp';
+import { pressButton } from '../screens/screenActions';
 
 describe('the example memory', () => {
   let services;

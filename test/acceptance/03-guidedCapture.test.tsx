@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { readContent } from '../archiveFixtures';
+import { createTestServices } from '../createTestServices';
+import { openCamera, takePhoto } from '../screens/captureActions';
+import { pressButton, typeText } from '../screens/screenActions';
 import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
-import { readContent } from '@test/archiveFixtures';
-import { openCamera, takePhoto } from '@test/captureActions';
-import { createTestServices } from '@test/createTestServices';
-import { pressButton } from '@test/renderApp';
 
 it('saves front, back and two extras in order when the inside is skipped', async () => {
   const services = await createTestServices();
@@ -17,7 +17,7 @@ it('saves front, back and two extras in order when the inside is skipped', async
   await takePhoto();
   await pressButton('Done');
   await pressButton('Next');
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Garden card');
+  await typeText('Title', 'Garden card');
   await pressButton('Save memory');
   await screen.findByText('Delete memory');
 

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createTestServices } from '../createTestServices';
-import { createSavedMemory, getDraftImages } from '../editor/draftFixtures';
-import { findAlert, pressButton, renderApp } from '../renderApp';
+import { createSavedMemory, getDraftImages } from '../draftFixtures';
+import { renderApp } from '../screens/renderApp';
+import { findAlert, pressButton } from '../screens/screenActions';
 
 it('blocks an import into a memory with 20 images and states the limit', async () => {
   const services = await createTestServices();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestServices } from '@test/createTestServices';
-import { getDraftImages } from '@test/editor/draftFixtures';
-import { createDraftWithImages } from '@test/imageEditorFixtures';
-import { pressButton, renderApp } from '@test/renderApp';
+import { createTestServices } from '../createTestServices';
+import { createDraftWithImages, getDraftImages } from '../draftFixtures';
+import { renderApp } from '../screens/renderApp';
+import { pressButton } from '../screens/screenActions';
 
 it('shows the whole image at 0° with its adjustments unchanged after Reset crop', async () => {
   const services = await createTestServices();

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '../createTestServices';
-import { pressControl, renderDetailsForm, typeText } from '../editor/renderDetailsForm';
-import { listVisibleTexts } from '../listVisibleTexts';
-import { pressButton } from '../renderApp';
+import { renderDetailsForm } from '../screens/renderDetailsForm';
+import { listVisibleTexts, pressButton, pressControl, typeText } from '../screens/screenActions';
 
 async function addPeople(buttonLabel, names) {
   await pressButton(buttonLabel);

@@ -1,12 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
+import { addMemory, addRenderableMemory } from '../archiveFixtures';
+import { createTestServices } from '../createTestServices';
+import { createFakeRecognizer } from '../fakeRecognizer';
+import { renderApp } from '../screens/renderApp';
+import { typeText } from '../screens/screenActions';
 import { themeColors } from '@/shared/theme/colors';
-import { addMemory } from '@test/archiveFixtures';
-import { createTestServices } from '@test/createTestServices';
-import { createFakeRecognizer } from '@test/fakeRecognizer';
-import { renderApp } from '@test/renderApp';
-
-import { addRenderableMemory } from '../archiveFixtures';
 
 it('finds a card by the text in its image, and highlights the match', async () => {
   const services = await createTestServices({
@@ -16,7 +15,7 @@ it('finds a card by the text in its image, and highlights the match', async () =
   await addRenderableMemory(services, { title: 'Sailboat card' });
   await renderApp(services, '/search');
 
-  fireEvent.changeText(await screen.findByLabelText('Search memories'), 'retire');
+  await typeText('Search memories', 'retire');
 
   const result = within(await screen.findByRole('button', { name: /Sailboat card/ }));
   expect(result.getByText('Happy retirement')).toBeOnTheScreen();

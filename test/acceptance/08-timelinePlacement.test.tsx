@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../createTestServices';
-import { createSavedMemory } from '../editor/draftFixtures';
-import { listVisibleTexts } from '../listVisibleTexts';
-import { renderApp } from '../renderApp';
+import { createSavedMemory } from '../draftFixtures';
+import { renderApp } from '../screens/renderApp';
+import { listVisibleTexts } from '../screens/screenActions';
 
 it('places a memory by its month, and an undated one by its creation date', async () => {
   const services = await createTestServices({

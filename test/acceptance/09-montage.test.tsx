@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createTestServices } from '@test/createTestServices';
-import { createSavedMemory } from '@test/editor/draftFixtures';
-import { playImage } from '@test/playImage';
-import { pressButton, renderApp } from '@test/renderApp';
+import { createTestServices } from '../createTestServices';
+import { createSavedMemory } from '../draftFixtures';
+import { playImage } from '../screens/playImage';
+import { renderApp } from '../screens/renderApp';
+import { pressButton, pressControl } from '../screens/screenActions';
 
 beforeEach(async () => {
   const services = await createTestServices();
@@ -13,7 +14,7 @@ beforeEach(async () => {
   }
   await createSavedMemory(services, 1, { title: 'Ordinary' });
   await renderApp(services);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Treasured' }));
+  await pressControl('tab', 'Treasured');
   await pressButton('Play montage');
   await screen.findByText('1 of 3');
 });

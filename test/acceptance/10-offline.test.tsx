@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createFakeCloud } from '@dev/fakeSyncStore';
 
 import { listTitles } from '../archiveFixtures';
-import { createPhotoUris } from '../editor/draftFixtures';
-import { pressAlertButton, pressButton, renderApp } from '../renderApp';
+import { createPhotoUris } from '../draftFixtures';
+import { renderApp } from '../screens/renderApp';
+import { pressAlertButton, pressButton, typeText } from '../screens/screenActions';
 import { createFakeCloudDevice } from '../sync/devices';
 
 it('adds, finds and deletes a memory in airplane mode, and reports being offline', async () => {
@@ -16,12 +17,12 @@ it('adds, finds and deletes a memory in airplane mode, and reports being offline
   await pressButton('Add your first memory');
   await pressButton('Photo library');
   await pressButton('Next');
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Boarding pass');
+  await typeText('Title', 'Boarding pass');
   await pressButton('Save memory');
   await screen.findByRole('heading', { name: 'Boarding pass' });
 
   act(() => router.dismissTo('/search'));
-  fireEvent.changeText(await screen.findByLabelText('Search memories'), 'board');
+  await typeText('Search memories', 'board');
   await pressButton(/Boarding pass/);
 
   await pressButton('Delete memory');

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openCamera } from '@test/captureActions';
-import { createTestServices } from '@test/createTestServices';
-import { createPhotoUris } from '@test/editor/draftFixtures';
-import { pressButton } from '@test/renderApp';
+import { createTestServices } from '../createTestServices';
+import { createPhotoUris } from '../draftFixtures';
+import { openCamera } from '../screens/captureActions';
+import { pressButton } from '../screens/screenActions';
 
 let services;
 

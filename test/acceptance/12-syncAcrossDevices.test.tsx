@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { ensureRenderedCopy } from '@/features/images/services/ensureImageFile';
 import { getMemory } from '@/features/memories/services/getMemory';
 
-import { createSavedMemory } from '../editor/draftFixtures';
-import { pressButton, renderApp } from '../renderApp';
+import { createSavedMemory } from '../draftFixtures';
+import { renderApp } from '../screens/renderApp';
+import { pressButton } from '../screens/screenActions';
 import { getSortedIds, listIntactImageIds } from '../sync/archiveActions';
 import { createWebDavDevice, runCycles } from '../sync/devices';
 import { startWebDavServer } from '../sync/startWebDavServer';

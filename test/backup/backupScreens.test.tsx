@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import fs from 'node:fs';
 import { join } from 'node:path';
 
@@ -6,7 +6,8 @@ import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { createFakeCloud } from '@dev/fakeSyncStore';
 
 import { toDirectoryEntry } from '../createTestBackupServices';
-import { pressButton, renderApp } from '../renderApp';
+import { renderApp } from '../screens/renderApp';
+import { pressButton, setSwitch } from '../screens/screenActions';
 import { createFakeCloudDevice, runCycles } from '../sync/devices';
 import { createArchive, createBackedUpArchive } from './backupFixtures';
 
@@ -48,11 +49,7 @@ describe('the Restore screen', () => {
     await renderApp(services, '/settings/restore');
 
     await pressButton('Choose the folder');
-    fireEvent(
-      await screen.findByRole('switch', { name: 'Bring back what was deleted' }),
-      'valueChange',
-      true,
-    );
+    await setSwitch('Bring back what was deleted', true);
     await pressButton('Restore now');
 
     expect(await screen.findByText('1 memory added.')).toBeVisible();

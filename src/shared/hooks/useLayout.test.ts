@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { setWindow } from '@test/setWindow';
+import { setWindow } from '@test/screens/setWindow';
 
 import { useLayout } from './useLayout';
 

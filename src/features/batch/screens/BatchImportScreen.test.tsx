@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import sharp from 'sharp';
 
 import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
 import { readContent } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { createPhotoUris, createUnreadableUri } from '@test/editor/draftFixtures';
+import { createPhotoUris, createUnreadableUri } from '@test/draftFixtures';
 import { writePhoto } from '@test/imageFixtures';
-import { findAlert, pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { findAlert, pressButton, pressControl } from '@test/screens/screenActions';
 
 let services;
 
@@ -29,7 +30,7 @@ async function listRolesByMemory() {
 
 it('saves groups of the chosen size', async () => {
   await pickPhotos(await createPhotoUris(3));
-  fireEvent.press(await screen.findByRole('tab', { name: '2 photos' }));
+  await pressControl('tab', '2 photos');
 
   await saveGroups();
 

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readContent, takeQueuedRecords } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { createPhotoUris, createSavedMemory } from '@test/editor/draftFixtures';
+import { createPhotoUris, createSavedMemory } from '@test/draftFixtures';
 import { fakeCamera } from '@test/fakeCamera';
-import { pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { pressAlertButton, pressButton, typeText } from '@test/screens/screenActions';
 
 let services;
 let memoryId;
@@ -12,8 +13,7 @@ let memoryId;
 const openReview = () => renderApp(services, `/batch/review?memoryIds=${memoryId}&source=camera`);
 const readImage = async () => (await readContent(services, memoryId)).images[0];
 const readTitle = async () => (await readContent(services, memoryId)).details.title;
-const typeTitle = async (text) =>
-  fireEvent.changeText(await screen.findByLabelText('What’s on the front?'), text);
+const typeTitle = (text) => typeText('What’s on the front?', text);
 
 beforeEach(async () => {
   services = await createTestServices();

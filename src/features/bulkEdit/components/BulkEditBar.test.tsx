@@ -4,9 +4,15 @@ import { getMemory } from '@/features/memories/services/getMemory';
 import { listLabels } from '@/features/memories/services/listLabels';
 import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
 import { createTestServices } from '@test/createTestServices';
-import { createSavedMemory } from '@test/editor/draftFixtures';
-import { pressControl, typeText } from '@test/editor/renderDetailsForm';
-import { findAlert, pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { createSavedMemory } from '@test/draftFixtures';
+import { renderApp } from '@test/screens/renderApp';
+import {
+  findAlert,
+  pressAlertButton,
+  pressButton,
+  pressControl,
+  typeText,
+} from '@test/screens/screenActions';
 
 let services;
 

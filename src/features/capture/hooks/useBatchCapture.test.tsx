@@ -3,9 +3,9 @@ import { range } from 'es-toolkit';
 
 import { listDrafts } from '@/features/editor/services/draftStore';
 import { addMemory, listTitles } from '@test/archiveFixtures';
-import { openBatchCamera, startNextItem, takePhoto } from '@test/captureActions';
 import { createTestServices, restartServices } from '@test/createTestServices';
-import { pressAlertButton, pressButton } from '@test/renderApp';
+import { openBatchCamera, startNextItem, takePhoto } from '@test/screens/captureActions';
+import { pressAlertButton, pressButton } from '@test/screens/screenActions';
 
 const SENDERS = ['Ana', 'Ben', 'Cal', 'Dee', 'Eve', 'Rose'];
 

@@ -2,12 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { listDrafts } from '@/features/editor/services/draftStore';
-import { openCamera, takePhoto } from '@test/captureActions';
 import { createTestServices, restartServices } from '@test/createTestServices';
-import { createDraft } from '@test/editor/draftFixtures';
+import { createDraft } from '@test/draftFixtures';
 import { CameraView, fakeCamera } from '@test/fakeCamera';
-import { findAlert, pressButton } from '@test/renderApp';
-import { setAppState } from '@test/setAppState';
+import { openCamera, takePhoto } from '@test/screens/captureActions';
+import { findAlert, pressButton } from '@test/screens/screenActions';
+import { setAppState } from '@test/screens/setAppState';
 
 let services;
 

@@ -2,8 +2,9 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { createTestServices, listStoredFiles, restartServices } from '@test/createTestServices';
-import { createDraft, createSavedMemory } from '@test/editor/draftFixtures';
-import { pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { createDraft, createSavedMemory } from '@test/draftFixtures';
+import { renderApp } from '@test/screens/renderApp';
+import { pressAlertButton, pressButton } from '@test/screens/screenActions';
 
 import { listDrafts } from '../services/draftStore';
 import { updateDraftDetails } from '../services/editDraft';

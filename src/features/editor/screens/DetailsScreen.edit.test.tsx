@@ -4,9 +4,9 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { createTestServices } from '@test/createTestServices';
-import { addTestPhotos, createSavedMemory } from '@test/editor/draftFixtures';
-import { typeText } from '@test/editor/renderDetailsForm';
-import { findAlert, pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { addTestPhotos, createSavedMemory } from '@test/draftFixtures';
+import { renderApp } from '@test/screens/renderApp';
+import { findAlert, pressAlertButton, pressButton, typeText } from '@test/screens/screenActions';
 
 import { listDrafts } from '../services/draftStore';
 

@@ -4,10 +4,10 @@ import { router } from 'expo-router';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
 import { createTestServices } from '@test/createTestServices';
-import { createSavedMemory } from '@test/editor/draftFixtures';
-import { renderDetailsForm, typeText } from '@test/editor/renderDetailsForm';
-import { pressButton } from '@test/renderApp';
-import { setWindow } from '@test/setWindow';
+import { createSavedMemory } from '@test/draftFixtures';
+import { renderDetailsForm } from '@test/screens/renderDetailsForm';
+import { pressButton, setSwitch, typeText } from '@test/screens/screenActions';
+import { setWindow } from '@test/screens/setWindow';
 
 let services;
 
@@ -26,7 +26,7 @@ describe('Details form', () => {
 
     await typeText('Title', ' Sweet peas ');
     await typeText('Notes', 'From Mum’s garden');
-    fireEvent(screen.getByRole('switch', { name: 'Treasured' }), 'valueChange', true);
+    await setSwitch('Treasured', true);
     await saveMemory(draftId);
 
     expect(await getMemory(services, draftId)).toMatchObject({

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { createTestServices } from '@test/createTestServices';
-import { createDraft, createPhotoUris, createUnreadableUri } from '@test/editor/draftFixtures';
-import { pressControl } from '@test/editor/renderDetailsForm';
+import { createDraft, createPhotoUris, createUnreadableUri } from '@test/draftFixtures';
 import { createFakeLimitedLibrary } from '@test/fakePhotoLibrary';
-import { findAlert, pressButton, renderApp } from '@test/renderApp';
-import { setAppState } from '@test/setAppState';
+import { renderApp } from '@test/screens/renderApp';
+import { findAlert, pressButton, pressControl } from '@test/screens/screenActions';
+import { setAppState } from '@test/screens/setAppState';
 
 import { listDrafts } from '../services/draftStore';
 

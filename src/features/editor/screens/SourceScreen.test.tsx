@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { createTestServices } from '@test/createTestServices';
-import { createDraft } from '@test/editor/draftFixtures';
-import { pressButton, renderApp } from '@test/renderApp';
+import { createDraft } from '@test/draftFixtures';
+import { renderApp } from '@test/screens/renderApp';
+import { pressButton, setSwitch } from '@test/screens/screenActions';
 
 describe('source sheet', () => {
   it.each([
@@ -14,11 +15,7 @@ describe('source sheet', () => {
     services.photoLibrary.pickPhotos = () => new Promise(() => {});
     await renderApp(services, '/add');
 
-    fireEvent(
-      screen.getByRole('switch', { name: 'Several keepsakes in one go' }),
-      'valueChange',
-      true,
-    );
+    await setSwitch('Several keepsakes in one go', true);
     await pressButton(label);
 
     await waitFor(() => expect(screen.getPathnameWithParams()).toMatch(expectedUrl));

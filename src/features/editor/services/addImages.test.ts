@@ -7,7 +7,7 @@ import {
   createPhotoUris,
   createUnreadableUri,
   getDraftImages,
-} from '@test/editor/draftFixtures';
+} from '@test/draftFixtures';
 import { createPickedPhoto } from '@test/fakePhotoLibrary';
 
 import { describeImportResult } from '../utils/describeImportResult';

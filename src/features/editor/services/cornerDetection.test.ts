@@ -1,7 +1,7 @@
 import { NO_EDITS, resetCrop, rotateClockwise } from '@/features/images/utils/imageEdits';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
-import { createDraft, getDraftImages } from '@test/editor/draftFixtures';
+import { createDraft, getDraftImages } from '@test/draftFixtures';
 import { createPickedPhoto } from '@test/fakePhotoLibrary';
 import { getSampleUri } from '@test/getSampleUri';
 

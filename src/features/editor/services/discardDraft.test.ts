@@ -10,7 +10,7 @@ import {
   createPhotoUris,
   createSavedMemory,
   getDraftImages,
-} from '@test/editor/draftFixtures';
+} from '@test/draftFixtures';
 import { listImagePaths } from '@test/imageFixtures';
 
 import { addCapturedImage } from './addImages';

@@ -14,7 +14,7 @@ import {
   createSavedMemory,
   getDraftImages,
   relaunchApp,
-} from '@test/editor/draftFixtures';
+} from '@test/draftFixtures';
 import { createPickedPhoto } from '@test/fakePhotoLibrary';
 import { listImagePaths } from '@test/imageFixtures';
 

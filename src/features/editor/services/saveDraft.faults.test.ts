@@ -5,12 +5,7 @@ import { getOriginalPath } from '@/features/images/utils/imagePaths';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { getMemoryContent } from '@/features/memories/utils/getMemoryContent';
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
-import {
-  addTestPhotos,
-  createDraft,
-  createSavedMemory,
-  getDraftImages,
-} from '@test/editor/draftFixtures';
+import { addTestPhotos, createDraft, createSavedMemory, getDraftImages } from '@test/draftFixtures';
 import { listImagePaths } from '@test/imageFixtures';
 import { FAULT_MODES, listFaultOutcomes, silenceWarnings } from '@test/injectFaults';
 

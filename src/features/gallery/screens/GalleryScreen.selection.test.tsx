@@ -3,8 +3,8 @@ import { range } from 'es-toolkit';
 
 import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
 import { updateMemories } from '@/features/memories/services/updateMemories';
-import { pressTab, renderGallery } from '@test/gallery/renderGallery';
-import { pressButton } from '@test/renderApp';
+import { renderGallery } from '@test/screens/renderGallery';
+import { pressButton, pressControl } from '@test/screens/screenActions';
 
 describe('after a long press on a tile', () => {
   beforeEach(async () => {
@@ -33,12 +33,12 @@ describe('after a long press on a tile', () => {
   });
 
   it('clears the selection when the filter changes', async () => {
-    await pressTab('Treasured');
+    await pressControl('tab', 'Treasured');
     expect(await screen.findByText('0 selected')).toBeOnTheScreen();
   });
 
   it('keeps the selection when the current segment is pressed again', async () => {
-    await pressTab('All');
+    await pressControl('tab', 'All');
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 
@@ -51,7 +51,7 @@ describe('after a long press on a tile', () => {
 
 it('selects every match of the filter, including pages that have not loaded', async () => {
   await renderGallery(range(160).map((index) => ({ treasured: index < 150 })));
-  await pressTab('Treasured');
+  await pressControl('tab', 'Treasured');
   await pressButton('Select');
   await pressButton('Select all');
 

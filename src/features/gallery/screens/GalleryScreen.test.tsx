@@ -2,10 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addMemory } from '@test/archiveFixtures';
 import { createTestServices, restartServices } from '@test/createTestServices';
-import { pressTab, renderGallery } from '@test/gallery/renderGallery';
-import { listVisibleTexts } from '@test/listVisibleTexts';
-import { findAlert, pressButton, renderApp } from '@test/renderApp';
-import { setWindow } from '@test/setWindow';
+import { renderApp } from '@test/screens/renderApp';
+import { renderGallery } from '@test/screens/renderGallery';
+import {
+  findAlert,
+  listVisibleTexts,
+  pressButton,
+  pressControl,
+} from '@test/screens/screenActions';
+import { setWindow } from '@test/screens/setWindow';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -43,12 +48,12 @@ describe('filters', () => {
   });
 
   it('lists treasured memories under Treasured', async () => {
-    await pressTab('Treasured');
+    await pressControl('tab', 'Treasured');
     await expectTitles(['Garden card', 'Robin card']);
   });
 
   it('lists the last 30 days under Recently added', async () => {
-    await pressTab('Recently added');
+    await pressControl('tab', 'Recently added');
     await expectTitles(['Garden card', 'Bear card']);
   });
 
@@ -62,7 +67,7 @@ describe('filters', () => {
   });
 
   it('combines a chip with the segment', async () => {
-    await pressTab('Treasured');
+    await pressControl('tab', 'Treasured');
     await pressButton('Birthday');
     await expectTitles(['Garden card']);
   });
@@ -80,7 +85,7 @@ describe('filters', () => {
   });
 
   it('resets an empty filter with "Show all memories"', async () => {
-    await pressTab('Treasured');
+    await pressControl('tab', 'Treasured');
     await pressButton('# animals');
     await pressButton('Show all memories');
     await expectTitles(['Garden card', 'Bear card', 'Robin card']);

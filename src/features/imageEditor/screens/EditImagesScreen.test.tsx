@@ -5,11 +5,16 @@ import { waitForCornerDetection } from '@/features/editor/services/cornerDetecti
 import { addExample } from '@/features/memories/services/addExample';
 import { getMemory } from '@/features/memories/services/getMemory';
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
-import { getDraftImages } from '@test/editor/draftFixtures';
+import { createDraftWithImages, getDraftImages } from '@test/draftFixtures';
 import { createPickedPhoto } from '@test/fakePhotoLibrary';
 import { getSampleUri } from '@test/getSampleUri';
-import { createDraftWithImages, performAccessibilityAction } from '@test/imageEditorFixtures';
-import { findAlert, pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import {
+  findAlert,
+  performAccessibilityAction,
+  pressAlertButton,
+  pressButton,
+} from '@test/screens/screenActions';
 
 const CORNERS = [
   { x: 0.2, y: 0.1 },

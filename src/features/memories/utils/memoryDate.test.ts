@@ -1,4 +1,4 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
+/** @jest-environment ./test/jest/timeZoneEnvironment.js */
 import { addMemory, listTitles, readContent, readDetails } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 

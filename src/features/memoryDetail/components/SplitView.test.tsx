@@ -2,10 +2,11 @@ import { screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createTestServices } from '@test/createTestServices';
-import { createDraft } from '@test/editor/draftFixtures';
-import { renderGallery } from '@test/gallery/renderGallery';
-import { pressButton, renderApp } from '@test/renderApp';
-import { setWindow } from '@test/setWindow';
+import { createDraft } from '@test/draftFixtures';
+import { renderApp } from '@test/screens/renderApp';
+import { renderGallery } from '@test/screens/renderGallery';
+import { pressButton } from '@test/screens/screenActions';
+import { setWindow } from '@test/screens/setWindow';
 
 it('opens a memory as a screen on a phone', async () => {
   await renderGallery([{ title: 'Robin card' }]);

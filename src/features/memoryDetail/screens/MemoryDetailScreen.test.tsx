@@ -11,8 +11,9 @@ import {
   storeStubImages,
 } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { pressAlertButton, pressButton, renderApp } from '@test/renderApp';
-import { setWindow } from '@test/setWindow';
+import { renderApp } from '@test/screens/renderApp';
+import { pressAlertButton, pressButton } from '@test/screens/screenActions';
+import { setWindow } from '@test/screens/setWindow';
 
 const details = {
   title: 'Robin card',

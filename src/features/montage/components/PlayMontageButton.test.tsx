@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { addMemory, getLabelId, storeStubImages } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/screenActions';
 
 let services;
 let memoryId;

@@ -3,10 +3,11 @@ import { Image } from 'expo-image';
 
 import { addMemory, storeStubImages } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { createSavedMemory } from '@test/editor/draftFixtures';
-import { playImage } from '@test/playImage';
-import { pressButton, renderApp } from '@test/renderApp';
-import { setAppState } from '@test/setAppState';
+import { createSavedMemory } from '@test/draftFixtures';
+import { playImage } from '@test/screens/playImage';
+import { renderApp } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/screenActions';
+import { setAppState } from '@test/screens/setAppState';
 
 import { MontageScreen } from './MontageScreen';
 

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressTab, renderGallery } from '@test/gallery/renderGallery';
+import { renderGallery } from '@test/screens/renderGallery';
+import { pressControl } from '@test/screens/screenActions';
 
 it('appears on the first three of the five tabs', async () => {
   await renderGallery([{ senders: ['Ana'] }]);
   const tabsWithButton = [];
 
   for (const tabName of ['Gallery', 'Timeline', 'People', 'Search', 'Settings']) {
-    await pressTab(tabName);
+    await pressControl('tab', tabName);
     await screen.findByRole('heading', { name: tabName });
     if (screen.queryByRole('button', { name: 'Add' })) tabsWithButton.push(tabName);
   }

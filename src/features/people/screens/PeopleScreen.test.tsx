@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { addExample } from '@/features/memories/services/addExample';
 import { addMemory, failReads } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { pressButton, typeText } from '@test/screens/screenActions';
 
 let services;
 
@@ -20,7 +21,7 @@ async function filterLongList(filterText) {
   const cousins = range(10).map((index) => `Cousin ${index}`);
   await addMemory(services, { senders: ['Mary-Rose', 'Rose Hill', 'Ambrose', ...cousins] });
   await renderApp(services, '/people');
-  fireEvent.changeText(await screen.findByLabelText('Find a person'), filterText);
+  await typeText('Find a person', filterText);
 }
 
 it('explains how people appear when there are none', async () => {

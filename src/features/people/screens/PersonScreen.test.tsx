@@ -1,10 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { addMemory, getLabelId, listLabelCounts, listTitles } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { listVisibleTexts } from '@test/listVisibleTexts';
-import { findAlert, pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import {
+  findAlert,
+  listVisibleTexts,
+  pressAlertButton,
+  pressButton,
+  pressControl,
+  typeText,
+} from '@test/screens/screenActions';
 
 let services;
 
@@ -27,7 +34,7 @@ async function chooseAction(label) {
 
 async function submitName(name) {
   await chooseAction('Rename');
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await typeText('Name', name);
   await pressButton('Save');
 }
 
@@ -48,7 +55,7 @@ it('puts To behind a tab when From is long', async () => {
     await addMemory(services, { title: `Card ${index}`, senders: ['Annie'] });
   await renderAnnie();
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'To' }));
+  await pressControl('tab', 'To');
 
   expect(await screen.findByText('Bear')).toBeOnTheScreen();
 });

@@ -5,7 +5,8 @@ import { setEditedText } from '@/features/memories/services/setEditedText';
 import { addRenderableMemory, listTitles } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 import { createFakeRecognizer } from '@test/fakeRecognizer';
-import { findAlert, pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { findAlert, pressAlertButton, pressButton } from '@test/screens/screenActions';
 import { suspendNextRecognition } from '@test/suspendNextRecognition';
 
 import { recognizePendingImages } from '../services/recognitionQueue';

@@ -3,10 +3,11 @@ import { delay } from 'es-toolkit';
 
 import { deleteLabel } from '@/features/memories/services/deleteLabel';
 import { mergeLabels } from '@/features/memories/services/mergeLabels';
+import { recognizePendingImages } from '@/features/recognition/services/recognitionQueue';
 import { addRenderableMemory, getLabelId } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { recognizePendingImages } from '@/features/recognition/services/recognitionQueue';
-import { pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/screenActions';
 
 let services;
 

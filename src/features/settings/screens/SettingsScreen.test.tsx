@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addMemory, readDetails, storeStubImages } from '@test/archiveFixtures';
 import { createTestServices, restartServices } from '@test/createTestServices';
-import { pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { pressAlertButton, pressButton, typeText } from '@test/screens/screenActions';
 
 let services;
 
@@ -51,7 +52,7 @@ it('creates an occasion', async () => {
   await renderApp(services, '/settings/occasions');
   await pressButton('New occasion');
 
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Baptism');
+  await typeText('Name', 'Baptism');
   await pressButton('Add');
 
   expect(await screen.findByText('Baptism')).toBeOnTheScreen();

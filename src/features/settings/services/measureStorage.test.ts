@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit';
 
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
-import { createSavedMemory } from '@test/editor/draftFixtures';
+import { createSavedMemory } from '@test/draftFixtures';
 
 import { measureStorage } from './measureStorage';
 

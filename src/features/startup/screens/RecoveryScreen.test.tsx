@@ -3,8 +3,9 @@ import { noop } from 'es-toolkit';
 import { Text } from 'react-native';
 
 import { createTestServices } from '@test/createTestServices';
-import { pressButton, renderApp } from '@test/renderApp';
-import { renderComponent } from '@test/renderComponent';
+import { renderApp } from '@test/screens/renderApp';
+import { renderComponent } from '@test/screens/renderComponent';
+import { pressButton } from '@test/screens/screenActions';
 
 import { LaunchGate } from '../components/LaunchGate';
 

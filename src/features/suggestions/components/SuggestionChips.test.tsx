@@ -6,7 +6,8 @@ import { setEditedText } from '@/features/memories/services/setEditedText';
 import { addRenderableMemory, readDetails } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
 import { createFakeRecognizer } from '@test/fakeRecognizer';
-import { pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/screenActions';
 
 const TEXT = 'Happy Birthday\n14th June 2024\nLove,\nRose';
 const INITIAL_DETAILS = { ...EMPTY_DETAILS, title: 'Keepsake 12' };

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { syncStrings } from '@/shared/strings/sync';
 import { TEST_PASSWORD } from '@dev/createFakeSyncServices';
 import { createFakeCloud } from '@dev/fakeSyncStore';
-import { pressAlertButton, pressButton, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/screens/renderApp';
+import { pressAlertButton, pressButton, setSwitch, typeText } from '@test/screens/screenActions';
 import { addSyncableMemory } from '@test/sync/archiveActions';
 import { listCloudPaths } from '@test/sync/cloudContents';
 import { createFakeCloudDevice, runCycles } from '@test/sync/devices';
@@ -19,9 +20,9 @@ async function openCloudAccount(behavior) {
 }
 
 async function submitForm(password = TEST_PASSWORD) {
-  fireEvent.changeText(await screen.findByLabelText('Address'), ' cloud.example.com/ ');
-  fireEvent.changeText(screen.getByLabelText('User name'), 'clara');
-  fireEvent.changeText(screen.getByLabelText('App password'), password);
+  await typeText('Address', ' cloud.example.com/ ');
+  await typeText('User name', 'clara');
+  await typeText('App password', password);
   await pressButton('Connect');
 }
 
@@ -47,7 +48,7 @@ it('names a wrong password, keeps what was typed and stores nothing', async () =
 
 it('asks before discarding typed details', async () => {
   const device = await openCloudAccount('signedOut');
-  fireEvent.changeText(await screen.findByLabelText('Address'), 'cloud.example.com');
+  await typeText('Address', 'cloud.example.com');
 
   act(() => router.back());
   await pressAlertButton(device, 'Cancel');
@@ -80,7 +81,7 @@ it('turns sync off from Settings', async () => {
   await renderApp(await createFakeCloudDevice(createFakeCloud('online')), '/settings');
   await screen.findByText(/^Last synced today/);
 
-  fireEvent(screen.getByLabelText('Cloud sync'), 'valueChange', false);
+  await setSwitch('Cloud sync', false);
 
   expect(await screen.findByText('Off')).toBeOnTheScreen();
 });

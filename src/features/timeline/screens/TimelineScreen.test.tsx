@@ -3,8 +3,9 @@ import { screen as routerScreen } from 'expo-router/testing-library';
 
 import { addMemory, failReads } from '@test/archiveFixtures';
 import { createTestServices } from '@test/createTestServices';
-import { pressButton, renderApp } from '@test/renderApp';
-import { setWindow } from '@test/setWindow';
+import { renderApp } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/screenActions';
+import { setWindow } from '@test/screens/setWindow';
 
 let services;
 

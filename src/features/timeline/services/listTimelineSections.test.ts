@@ -1,4 +1,4 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
+/** @jest-environment ./test/jest/timeZoneEnvironment.js */
 import { deleteMemories } from '@/features/memories/services/deleteMemories';
 import { updateDetails } from '@/features/memories/services/updateDetails';
 import { addMemory } from '@test/archiveFixtures';

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '@test/createTestServices';
-import { pressControl, renderDetailsForm } from '@test/editor/renderDetailsForm';
-import { pressButton } from '@test/renderApp';
+import { renderDetailsForm } from '@test/screens/renderDetailsForm';
+import { pressButton, pressControl } from '@test/screens/screenActions';
 
 async function openDatePicker(memoryDate = null) {
   const services = await createTestServices({

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addExample } from '@/features/memories/services/addExample';
 import { createTestServices } from '@test/createTestServices';
-import { createSavedMemory } from '@test/editor/draftFixtures';
-import { pressControl, renderDetailsForm, typeText } from '@test/editor/renderDetailsForm';
-import { pressButton } from '@test/renderApp';
+import { createSavedMemory } from '@test/draftFixtures';
+import { renderDetailsForm } from '@test/screens/renderDetailsForm';
+import { pressButton, pressControl, typeText } from '@test/screens/screenActions';
 
 let services;
 

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { MemoryDetails } from '@/features/memories/types';
 
 import { addMemory } from '../archiveFixtures';
 import { createTestServices } from '../createTestServices';
-import { renderApp } from '../renderApp';
+import { renderApp } from './renderApp';
 
 /** Saves one memory for each item of `memories`, oldest first, and waits for Gallery to list them. */
 export async function renderGallery(memories: (Partial<MemoryDetails> & { createdAt?: number })[]) {
@@ -18,8 +18,4 @@ export async function renderGallery(memories: (Partial<MemoryDetails> & { create
   await renderApp(services);
   await screen.findByRole('button', { name: 'Select' });
   return services;
-}
-
-export async function pressTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
 }

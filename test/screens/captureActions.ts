@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createPhotoUris } from './editor/draftFixtures';
-import { fakeCamera } from './fakeCamera';
-import { pressButton, renderApp } from './renderApp';
+import { createPhotoUris } from '../draftFixtures';
+import { fakeCamera } from '../fakeCamera';
+import { renderApp } from './renderApp';
+import { pressButton, setSwitch } from './screenActions';
 
 /** Opens Add › Camera from Timeline. `cameraOverrides` replace the defaults of a working camera. */
 export async function openCamera(services, cameraOverrides: Partial<typeof fakeCamera> = {}) {
@@ -19,7 +20,7 @@ export async function openCamera(services, cameraOverrides: Partial<typeof fakeC
 
 export async function openBatchCamera(...args: Parameters<typeof openCamera>) {
   await openCamera(...args);
-  fireEvent(await screen.findByLabelText('Several keepsakes'), 'valueChange', true);
+  await setSwitch('Several keepsakes', true);
 }
 
 /** Presses the shutter and waits until the capture has ended. */

@@ -1,10 +1,10 @@
-import { setWindow } from './setWindow';
+import { setWindow } from '../screens/setWindow';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('expo-camera', () => require('./fakeCamera'));
+jest.mock('expo-camera', () => require('../fakeCamera'));
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: require('./MockModal').MockModal,

@@ -1,15 +1,17 @@
 import { addPhotos } from '@/features/editor/services/addImages';
 import { waitForCornerDetection } from '@/features/editor/services/cornerDetection';
-import { getDraft } from '@/features/editor/services/draftStore';
+import { getDraft, updateDraftContent } from '@/features/editor/services/draftStore';
 import { updateDraftDetails } from '@/features/editor/services/editDraft';
 import { recoverDrafts } from '@/features/editor/services/recoverDrafts';
 import { saveDraft } from '@/features/editor/services/saveDraft';
 import { startDraft } from '@/features/editor/services/startDraft';
+import type { ImageEdits } from '@/features/images/types';
+import { EMPTY_DETAILS } from '@/features/memories/schema';
 import type { MemoryDetails, MemoryImage } from '@/features/memories/types';
 
-import { restartServices, type TestServices } from '../createTestServices';
-import { createPickedPhoto } from '../fakePhotoLibrary';
-import { drawSolid, writePhoto } from '../imageFixtures';
+import { restartServices, type TestServices } from './createTestServices';
+import { createPickedPhoto } from './fakePhotoLibrary';
+import { drawQuadrants, drawSolid, importFixture, writePhoto } from './imageFixtures';
 
 /** Writes small, plain JPEG files, in which corner detection finds no paper. */
 export async function createPhotoUris(count: number): Promise<string[]> {
@@ -42,6 +44,23 @@ export async function createDraft(
   const draftId = await startDraft(services);
   await addTestPhotos(services, draftId, imageCount);
   await updateDraftDetails(services, draftId, details);
+  return draftId;
+}
+
+/** Starts a titled draft with one image for each item of `editsList`: a front, then extras. */
+export async function createDraftWithImages(
+  services: TestServices,
+  editsList: Partial<ImageEdits>[],
+): Promise<string> {
+  const images = await Promise.all(
+    editsList.map(async (edits, index) => ({
+      ...(await importFixture(services, drawQuadrants().jpeg(), edits)),
+      role: index === 0 ? 'front' : 'extra',
+    })),
+  );
+  const draftId = await startDraft(services);
+  const details = { ...EMPTY_DETAILS, title: 'Four colours' };
+  await updateDraftContent(services, draftId, () => ({ details, images }));
   return draftId;
 }
 
