@@ -63,6 +63,8 @@ export const commonStrings = {
     `${formatMemoryCount(memoryCount)}, ${formatPhotoCount(imageCount)}`,
   formatPosition: (position: number, count: number): string =>
     `${formatNumber(position)} of ${formatNumber(count)}`,
+  formatFrom: (names: string): string => `From ${names}`,
+  formatTo: (names: string): string => `To ${names}`,
   formatTag: (name: string): string => `# ${name}`,
   formatBackTo: (screenName: string): string => `Back to ${screenName}`,
   formatRemove: (name: string): string => `Remove ${name}`,

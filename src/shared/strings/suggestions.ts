@@ -8,8 +8,6 @@ export const suggestionStrings = {
     sender: 'Add person',
     recipient: 'Add person',
   },
-  formatFrom: (names: string): string => `From ${names}`,
-  formatTo: (names: string): string => `To ${names}`,
   formatTitle: (title: string): string => `“${title}”`,
   formatOccasionFrom: (occasion: string, names: string): string => `${occasion}, from ${names}`,
   formatNames: (names: string[]): string =>

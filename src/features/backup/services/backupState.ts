@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/lib/database/types';
+import { updateSingleRow } from '@/lib/database/updateSingleRow';
 
 /** The one row of `backupState`. */
 export interface BackupState {
@@ -25,8 +26,7 @@ export async function saveBackupState(
   executor: SqlExecutor,
   changes: Partial<BackupState>,
 ): Promise<void> {
-  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
-  await executor.query(`UPDATE backupState SET ${assignments.join(', ')}`, Object.values(changes));
+  await updateSingleRow(executor, 'backupState', changes);
 }
 
 export async function getArchiveRevision(executor: SqlExecutor): Promise<number> {

@@ -65,7 +65,7 @@ export function BatchDetailsBar({ details }: { details: BatchDetails }): ReactNo
             <Chip
               key={name}
               label={shortenName(name, senderNames)}
-              aria-label={`${commonStrings.from} ${name}`}
+              aria-label={commonStrings.formatFrom(name)}
               onPress={() => details.changeValues({ senders: [name] })}
             />
           ))}

@@ -8,9 +8,9 @@ export function formatDetail(details: MemoryDetails, field: PickerField): string
   const { senders, recipients, occasion, memoryDate, tags } = details;
   switch (field) {
     case 'senders':
-      return senders.length > 0 ? `${commonStrings.from} ${senders.join(', ')}` : '';
+      return senders.length > 0 ? commonStrings.formatFrom(senders.join(', ')) : '';
     case 'recipients':
-      return recipients.length > 0 ? `${commonStrings.to} ${recipients.join(', ')}` : '';
+      return recipients.length > 0 ? commonStrings.formatTo(recipients.join(', ')) : '';
     case 'occasion':
       return occasion ?? '';
     case 'memoryDate':

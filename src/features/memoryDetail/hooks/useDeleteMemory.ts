@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { deleteMemories } from '@/features/memories/services/deleteMemories';
-import { removeExample } from '@/features/memories/services/removeExample';
 import type { Memory } from '@/features/memories/types';
 import { confirmAction } from '@/lib/services/alerts';
 import { useServices } from '@/lib/services/ServicesContext';
@@ -18,8 +17,7 @@ interface MemoryDeletion {
 export function useDeleteMemory(onDeleted: () => void): MemoryDeletion {
   const services = useServices();
   const { mutate, isPending, isSuccess } = useMutation({
-    mutationFn: (memory: Memory) =>
-      memory.isExample ? removeExample(services) : deleteMemories(services, [memory.id]),
+    mutationFn: (memory: Memory) => deleteMemories(services, [memory.id]),
   });
 
   async function confirmAndDelete(memory: Memory): Promise<void> {

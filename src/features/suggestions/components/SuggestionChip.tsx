@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { formatMemoryDate } from '@/features/memories/utils/memoryDate';
 import { Chip } from '@/shared/components/Chip';
 import { RemovableChip } from '@/shared/components/RemovableChip';
+import { commonStrings } from '@/shared/strings/common';
 import { suggestionStrings } from '@/shared/strings/suggestions';
 
 import type { Suggestion } from '../types';
@@ -12,8 +13,8 @@ const LABEL_FORMATTERS: Record<Suggestion['field'], (value: string) => string> =
   title: suggestionStrings.formatTitle,
   occasion: (name) => name,
   memoryDate: (date) => formatMemoryDate(date, 'short'),
-  sender: suggestionStrings.formatFrom,
-  recipient: suggestionStrings.formatTo,
+  sender: commonStrings.formatFrom,
+  recipient: commonStrings.formatTo,
 };
 
 interface SuggestionChipProps {

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { MAX_TITLE_LENGTH } from '@/features/memories/schema';
 import type { MemoryDetails } from '@/features/memories/types';
+import { commonStrings } from '@/shared/strings/common';
 import { suggestionStrings } from '@/shared/strings/suggestions';
 
 const NUMBERED_TITLE_PATTERN = new RegExp(`^${suggestionStrings.numberedTitlePrefix} \\d+$`);
@@ -11,7 +12,7 @@ function describeDetails(occasion: string | null, senders: string[]): string | n
   const names = suggestionStrings.formatNames(senders);
   const title = occasion
     ? suggestionStrings.formatOccasionFrom(occasion, names)
-    : suggestionStrings.formatFrom(names);
+    : commonStrings.formatFrom(names);
   return title.length <= MAX_TITLE_LENGTH ? title : occasion;
 }
 

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/lib/database/types';
+import { updateSingleRow } from '@/lib/database/updateSingleRow';
 
 interface SyncMetadata {
   /** Identifies the account that the cursor belongs to. */
@@ -20,6 +21,5 @@ export async function updateSyncMetadata(
   executor: SqlExecutor,
   changes: Partial<SyncMetadata>,
 ): Promise<void> {
-  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
-  await executor.query(`UPDATE syncMetadata SET ${assignments.join(', ')}`, Object.values(changes));
+  await updateSingleRow(executor, 'syncMetadata', changes);
 }
