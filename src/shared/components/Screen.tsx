@@ -11,7 +11,7 @@ interface ScreenProps {
   hasBottomInset?: boolean;
   /** Centres the content at a readable width on wide windows. */
   isReadableWidth?: boolean;
-  /** Covers the whole screen, safe areas included. */
+  /** Covers the whole screen, safe areas included, and hides it from screen readers. */
   overlay?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -35,7 +35,13 @@ export function Screen({
 
   return (
     <View style={[styles.screen, safeAreaPadding]}>
-      <View style={[styles.content, isReadableWidth && styles.readable, style]}>{children}</View>
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(overlay)}
+        style={[styles.content, isReadableWidth && styles.readable, style]}
+      >
+        {children}
+      </View>
       {overlay}
     </View>
   );

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { BackHandler, Platform } from 'react-native';
 
 import { listDrafts } from '@/features/editor/services/draftStore';
 import { addMemory, listTitles } from '@test/archiveFixtures';
@@ -79,6 +80,21 @@ it('keeps a sender that was chosen after the last capture when the process ends'
 
   const [draft] = listDrafts(await restartServices(services));
   expect(draft.content.details.senders).toEqual(['Rose']);
+});
+
+it('opens Review on Android Back between items', async () => {
+  await openBatchCamera(services);
+  await takePhoto();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await startNextItem();
+  await screen.findByText('1 saved · Review');
+  platform.restore();
+  const [, pressBack] = addBackListener.mock.lastCall;
+
+  pressBack();
+
+  expect(await screen.findByText(/Have a look before the paper goes/)).toBeOnTheScreen();
 });
 
 describe('after a failed save', () => {

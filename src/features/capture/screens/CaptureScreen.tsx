@@ -1,10 +1,11 @@
-import { useRouter } from 'expo-router';
+import { Stack, useIsFocused, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { BatchDetailsBar, SaveFailure } from '@/features/batch';
 import { DraftGuard } from '@/features/editor';
 import { MAX_IMAGE_COUNT } from '@/features/memories/schema';
 import { ProgressOverlay } from '@/shared/components/ProgressOverlay';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { batchStrings } from '@/shared/strings/batch';
 import { captureStrings } from '@/shared/strings/capture';
@@ -24,6 +25,7 @@ const FULL_INSTRUCTION = {
 
 function GuidedCapture(options: CaptureSessionOptions): ReactNode {
   const router = useRouter();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const session = useCaptureSession(options);
   const { images, camera, step, batch, isBatch } = session;
@@ -32,6 +34,9 @@ function GuidedCapture(options: CaptureSessionOptions): ReactNode {
     : captureStrings.steps[step.role];
 
   const [failure] = batch.saves.failures;
+  // A batch ends in Review, so Android Back opens it and the iOS edge swipe is off.
+  useAndroidBack(isFocused && batch.hasItems && !failure, batch.openReview);
+
   if (failure) return <SaveFailure error={failure.error} onRetry={batch.saves.retryFailures} />;
 
   return (
@@ -41,6 +46,7 @@ function GuidedCapture(options: CaptureSessionOptions): ReactNode {
         router.replace(isBatch ? '/batch/import' : `/draft/${options.draft.id}/library`)
       }
     >
+      <Stack.Screen options={{ gestureEnabled: !batch.hasItems }} />
       <CaptureLayout
         camera={camera}
         title={
