@@ -57,6 +57,15 @@ describe('a later backup to the same directory', () => {
     expect(getMd5).not.toHaveBeenCalled();
   });
 
+  it('does not read the documents of unchanged memories again', async () => {
+    const { services, directory } = await createBackedUpArchive();
+    const readText = jest.spyOn(services.externalStorage, 'readText');
+
+    await backUpTo(services, directory);
+
+    expect(readText).not.toHaveBeenCalledWith(expect.stringContaining('/memory-'));
+  });
+
   it('writes only a document and the index for a changed title', async () => {
     const { services, directory, robinId } = await createBackedUpArchive();
     await updateDetails(services, robinId, { title: 'Robin in the snow', memoryDate: '1990' });

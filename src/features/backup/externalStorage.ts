@@ -8,7 +8,7 @@ export interface ExternalEntry {
   isDirectory: boolean;
 }
 
-interface ExternalFileInfo {
+export interface ExternalFileInfo {
   byteCount: number;
   modifiedAt: number | null;
 }

@@ -17,6 +17,8 @@ export interface CatalogRow {
   directoryUri: string;
   relativePath: string;
   checksums: ChecksumCache;
+  /** The fingerprint of the directory's files, if it had every file of the memory. */
+  fingerprint: string | null;
   /** Null once the memory is deleted on this device. */
   indexEntry: IndexEntry | null;
 }
@@ -41,6 +43,7 @@ export function createCatalogRow(
     directoryUri: directory.uri,
     relativePath,
     checksums: {},
+    fingerprint: null,
     indexEntry: createIndexEntry(documents, relativePath),
   };
 }
@@ -62,24 +65,22 @@ export async function saveCatalogRows(
   );
 }
 
-export async function readCatalogRows(
+export async function readCatalogRow(
   executor: SqlExecutor,
   rootUri: string,
-  memoryIds: string[],
-): Promise<Map<string, CatalogRow>> {
+  memoryId: string,
+): Promise<CatalogRow | undefined> {
   const rows = await executor.query<StoredRow>(
-    `SELECT * FROM backupCatalog WHERE rootUri = ? AND memoryId IN ${JSON_LIST}`,
-    [rootUri, JSON.stringify(memoryIds)],
+    'SELECT * FROM backupCatalog WHERE rootUri = ? AND memoryId = ?',
+    [rootUri, memoryId],
   );
-  return new Map(
-    rows.map((row) => [
-      row.memoryId,
-      {
-        ...row,
-        checksums: JSON.parse(row.checksums) as ChecksumCache,
-        indexEntry: JSON.parse(row.indexEntry ?? 'null') as IndexEntry | null,
-      },
-    ]),
+  const row = rows.at(0);
+  return (
+    row && {
+      ...row,
+      checksums: JSON.parse(row.checksums) as ChecksumCache,
+      indexEntry: JSON.parse(row.indexEntry ?? 'null') as IndexEntry | null,
+    }
   );
 }
 

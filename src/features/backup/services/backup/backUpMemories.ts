@@ -2,19 +2,26 @@ import { chunk } from 'es-toolkit';
 
 import type { BackupRoot, Problem, ServicesWithBackup, TaskOptions } from '../../types';
 import { throwIfCancelled } from '../../utils/cancellation';
-import { readCatalogRows, saveCatalogRows, type CatalogRow } from '../catalog';
+import { readCatalogRow, saveCatalogRows, type CatalogRow } from '../catalog';
 import { attemptWrite } from './attemptWrite';
 import { backUpMemory } from './backUpMemory';
+import { isDirectoryUnchanged } from './fingerprint';
 import { createDirectoryOpener } from './memoryDirectory';
 import { readMemorySource } from './readMemorySource';
 
 const MEMORIES_PER_TRANSACTION = 50;
 
+export interface BackupCandidate {
+  id: string;
+  /** 1 when the memory or one of its labels has changed since it was verified in the backup. */
+  isChanged: number;
+}
+
 /** Backs up one memory at a time, and returns those that are not completely in the backup. */
 export async function backUpMemories(
   services: ServicesWithBackup,
   root: BackupRoot,
-  memoryIds: string[],
+  candidates: BackupCandidate[],
   { signal, onProgress }: TaskOptions,
 ): Promise<Problem[]> {
   const { database, externalStorage } = services;
@@ -22,10 +29,16 @@ export async function backUpMemories(
   const problems: Problem[] = [];
   let completedCount = 0;
 
-  async function updateRow(memoryId: string, rows: Map<string, CatalogRow>): Promise<void> {
+  async function updateRow(
+    { id: memoryId, isChanged }: BackupCandidate,
+    rows: Map<string, CatalogRow>,
+  ): Promise<void> {
+    // Listing is synchronous on a phone, so this query also yields to the event loop.
+    const previousRow = await readCatalogRow(database, root.uri, memoryId);
+    if (!isChanged && (await isDirectoryUnchanged(externalStorage, previousRow))) return;
+
     const source = await readMemorySource(services, memoryId);
     if (!source) return;
-    const previousRow = rows.get(memoryId);
     // An interruption leaves the memory marked as changed, so the next backup opens it again.
     if (previousRow) rows.set(memoryId, { ...previousRow, revision: null });
     const isWritten = await attemptWrite(externalStorage, root, async () => {
@@ -42,20 +55,20 @@ export async function backUpMemories(
     }
   }
 
-  for (const pageIds of chunk(memoryIds, MEMORIES_PER_TRANSACTION)) {
-    const rows = await readCatalogRows(database, root.uri, pageIds);
+  for (const page of chunk(candidates, MEMORIES_PER_TRANSACTION)) {
+    const updatedRows = new Map<string, CatalogRow>();
     try {
-      for (const memoryId of pageIds) {
-        onProgress?.({ completedCount: completedCount++, totalCount: memoryIds.length });
+      for (const candidate of page) {
+        onProgress?.({ completedCount: completedCount++, totalCount: candidates.length });
         throwIfCancelled(signal);
-        await updateRow(memoryId, rows);
+        await updateRow(candidate, updatedRows);
       }
     } finally {
       await database.runTransaction((transaction) =>
-        saveCatalogRows(transaction, root.uri, [...rows.values()]),
+        saveCatalogRows(transaction, root.uri, [...updatedRows.values()]),
       );
     }
   }
-  onProgress?.({ completedCount, totalCount: memoryIds.length });
+  onProgress?.({ completedCount, totalCount: candidates.length });
   return problems;
 }

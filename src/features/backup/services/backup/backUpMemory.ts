@@ -10,6 +10,7 @@ import { createIndexEntry } from '../../utils/createIndexEntry';
 import { serializeDocument } from '../../utils/parseDocument';
 import type { CatalogRow } from '../catalog';
 import { addFileCopy, addTextFile } from '../directory/addFile';
+import { getFingerprint } from './fingerprint';
 import type { MemoryDirectory } from './memoryDirectory';
 import { planImage } from './planImage';
 import type { MemorySource } from './readMemorySource';
@@ -52,6 +53,7 @@ export async function backUpMemory(
     await addFileCopy(services.externalStorage, directory, source, file);
   }
 
+  const isComplete = plans.every(({ hasOriginal, image }) => hasOriginal && image.rendered);
   return {
     memoryId: record.id,
     revision: plans.every(({ hasOriginal }) => hasOriginal) ? revision : null,
@@ -62,6 +64,9 @@ export async function backUpMemory(
     directoryUri: directory.uri,
     relativePath,
     checksums,
+    fingerprint: isComplete
+      ? await getFingerprint(services.externalStorage, directory.files)
+      : null,
     indexEntry: createIndexEntry([...documents, document], relativePath),
   };
 }

@@ -9,7 +9,7 @@ import {
   type BackupState,
 } from '../backupState';
 import { attemptWrite } from './attemptWrite';
-import { backUpMemories } from './backUpMemories';
+import { backUpMemories, type BackupCandidate } from './backUpMemories';
 import { refreshCatalog } from './refreshCatalog';
 import { writeIndexPage } from './writeIndexPage';
 import { writeSharedRecords } from './writeSharedRecords';
@@ -24,7 +24,7 @@ function listMemories(
   executor: SqlExecutor,
   rootUri: string,
   backedUpRevision: number,
-): Promise<{ id: string; isChanged: number }[]> {
+): Promise<BackupCandidate[]> {
   return executor.query(
     `SELECT memories.id, records.revision IS NOT backupCatalog.revision OR memories.rowId IN (
        SELECT memoryRowId FROM records label CROSS JOIN labelReferences ON labelId = label.id
@@ -62,10 +62,8 @@ export async function runBackup(
 
   const archiveRevision = await getArchiveRevision(database);
   const memories = await listMemories(database, root.uri, state.archiveRevision);
-  const memoryIds = memories
-    .filter(({ isChanged }) => isChanged || options.scope === 'all')
-    .map(({ id }) => id);
-  const problems = await backUpMemories(services, root, memoryIds, options);
+  const candidates = memories.filter(({ isChanged }) => isChanged || options.scope === 'all');
+  const problems = await backUpMemories(services, root, candidates, options);
 
   const isIndexWritten = await attemptWrite(externalStorage, root, async () => {
     const deletedIds = await writeSharedRecords(services, root);

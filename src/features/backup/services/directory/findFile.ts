@@ -1,10 +1,14 @@
 import { partition } from 'es-toolkit';
 
-import type { ExternalEntry, ExternalStorage } from '../../externalStorage';
+import type { ExternalEntry, ExternalFileInfo, ExternalStorage } from '../../externalStorage';
 import type { BackupFile } from '../../types';
 
-/** MD5 digests by name, size and modification time, so that an unchanged file is read only once. */
+/** MD5 digests by `getFileVersion`, so that an unchanged file is read only once. */
 export type ChecksumCache = Record<string, string>;
+
+export function getFileVersion({ name }: ExternalEntry, info: ExternalFileInfo): string {
+  return [name, info.byteCount, info.modifiedAt].join('/');
+}
 
 /** Finds a file by its size and checksum. `fileName` only decides which is tried first. */
 export async function findFile(
@@ -14,9 +18,9 @@ export async function findFile(
   checksums: ChecksumCache = {},
 ): Promise<ExternalEntry | null> {
   for (const file of partition(files, ({ name }) => name === expected.fileName).flat()) {
-    const { byteCount, modifiedAt } = await storage.getFileInfo(file.uri);
-    if (byteCount !== expected.byteCount) continue;
-    const key = [file.name, byteCount, modifiedAt].join('/');
+    const info = await storage.getFileInfo(file.uri);
+    if (info.byteCount !== expected.byteCount) continue;
+    const key = getFileVersion(file, info);
     checksums[key] ??= await storage.getMd5(file.uri);
     if (checksums[key] === expected.md5) return file;
   }

@@ -12,6 +12,7 @@ CREATE TABLE backupCatalog (
   directoryUri TEXT NOT NULL,
   relativePath TEXT NOT NULL,
   checksums TEXT NOT NULL,
+  fingerprint TEXT,
   indexEntry TEXT,
   PRIMARY KEY (rootUri, memoryId)
 );
