@@ -1,4 +1,10 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  replaceEqualDeep,
+  useInfiniteQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { useServices } from '@/lib/services/ServicesContext';
 import type { Services } from '@/lib/services/types';
@@ -22,18 +28,30 @@ export interface PagedList<Item> {
   retry: () => void;
 }
 
+const MAX_SHORT_LIST_PAGE_COUNT = 10;
+
+function isShortList(data: unknown): boolean {
+  return !data || (data as InfiniteData<unknown>).pages.length <= MAX_SHORT_LIST_PAGE_COUNT;
+}
+
 /** Reads a list a page at a time. When `key` changes, the old items stay until new ones load. */
 export function usePagedArchiveQuery<Item, Cursor>(
   key: unknown[],
   readPage: (services: Services, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ): PagedList<Item> {
   const services = useServices();
+  const isFocused = useIsFocused();
   const { data, error, hasNextPage, isPlaceholderData, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [ARCHIVE_QUERY_KEY, ...key],
     queryFn: ({ pageParam }) => readPage(services, pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     placeholderData: keepPreviousData,
+    // A refetch reads every loaded page, so a long list on a hidden screen waits until it shows.
+    enabled: (query) => isFocused || isShortList(query.state.data),
+    // Rendering the visible rows again is faster than comparing every item of a long list.
+    structuralSharing: (previous, next) =>
+      isShortList(next) ? replaceEqualDeep(previous, next) : next,
   });
 
   async function loadNextPage(): Promise<void> {
