@@ -17,9 +17,25 @@ textarea {
   outline: none;
 }
 
-/* react-native-web ignores thumbColor while a switch is on. */
+/* Gives react-native-web's switch (track, thumb, input) the size and shape of the iOS control. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+div:has(+ div + input[role='switch']) {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
 div:has(+ input[role='switch']) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
+  /* react-native-web ignores thumbColor while a switch is on. */
   background-color: #fffcf6 !important;
+  box-shadow: 0 1px 3px rgb(0 0 0 / 25%) !important;
+}
+div:has(+ input[role='switch']:checked) {
+  margin-left: -29px !important;
 }
 
 /* expo-camera mirrors a webcam's live view, which makes a card unreadable. */

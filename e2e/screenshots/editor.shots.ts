@@ -1,4 +1,12 @@
-import { expect, getButton, openApp, pickPhotos, pressAlertButton, test } from '../support/app';
+import {
+  expect,
+  getButton,
+  openApp,
+  pickPhotos,
+  pressAlertButton,
+  test,
+  waitForImages,
+} from '../support/app';
 import { addNames, openDetailsForm } from '../support/editor';
 import { CARD_PHOTOS } from '../support/imageEditor';
 import { saveScreenshots } from '../support/saveScreenshots';
@@ -73,6 +81,19 @@ test('import progress', async ({ page }) => {
   await pickPhotos(page, getButton(page, 'Photo library'), CARD_PHOTOS);
   await expect(page.getByText('Photo 1 of 3')).toBeVisible();
   await saveScreenshots(page, 'editor-import-progress');
+});
+
+test('save progress', async ({ page }) => {
+  await openApp(page, '/add');
+  await openDetailsForm(page, CARD_PHOTOS);
+  await waitForImages(page);
+  // A render starts by checking the free space, so this holds the save at its first photo.
+  await page.evaluate(() => {
+    navigator.storage.estimate = () => new Promise(() => {});
+  });
+  await getButton(page, 'Save memory').click();
+  await expect(page.getByText('Photo 1 of 3')).toBeVisible();
+  await saveScreenshots(page, 'editor-save-progress');
 });
 
 test('bulk edit and Edit', async ({ page }) => {

@@ -9,6 +9,7 @@ test('first launch', async ({ page }) => {
   await getButton(page, 'Remove example').waitFor();
   await saveScreenshots(page, 'gallery-example');
   await getButton(page, 'Remove example').click();
+  await page.getByText('No memories yet').waitFor();
   await saveScreenshots(page, 'gallery-empty');
 });
 

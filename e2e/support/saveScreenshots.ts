@@ -11,6 +11,7 @@ const DEVICES = {
   rotated: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
 };
 const SCHEMES = ['light', 'dark'] as const;
+const QUERY_DELAY_MS = 1_000;
 const SETTLE_DELAY_MS = 400;
 const CELL_SIZE = { width: 700, height: 844 };
 const CELL_GAP = 16;
@@ -47,6 +48,8 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
   const initialViewport = page.viewportSize();
   const session = await page.context().newCDPSession(page);
   const screenshotsByScheme = { light: [], dark: [] };
+  // A screen that has only just opened has no image views to wait for yet.
+  await page.waitForTimeout(QUERY_DELAY_MS);
 
   for (const [deviceName, { insets, ...viewport }] of Object.entries(DEVICES)) {
     for (const colorScheme of SCHEMES) {
