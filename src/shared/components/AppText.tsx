@@ -10,6 +10,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.5,
   headline: 1.6,
   headlineItalic: 1.6,
+  title: 1.75,
 };
 
 interface AppTextProps extends TextProps {

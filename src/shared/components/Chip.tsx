@@ -16,6 +16,7 @@ interface ChipProps extends Omit<AppPressableProps, 'children'> {
   icon?: IconComponent;
   isIconFilled?: boolean;
   trailingIcon?: IconComponent;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A 34-point pill button, centred in a 44-point touch target. */
@@ -26,6 +27,7 @@ export function Chip({
   icon,
   isIconFilled,
   trailingIcon,
+  maxFontSizeMultiplier,
   style,
   ...pressableProps
 }: ChipProps): ReactNode {
@@ -45,7 +47,13 @@ export function Chip({
           <Icon icon={icon} size={isIconFilled ? 12 : 15} color={color} isFilled={isIconFilled} />
         )}
         {label !== undefined && (
-          <AppText variant="captionMedium" color={color} numberOfLines={1} style={styles.label}>
+          <AppText
+            variant="captionMedium"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={styles.label}
+          >
             {label}
           </AppText>
         )}

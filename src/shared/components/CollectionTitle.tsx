@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { ChipGroup } from './ChipGroup';
 import { LargeTitle } from './LargeTitle';
 
+const MAX_DISPLAY_TITLE_LENGTH = 32;
+
 interface CollectionTitleProps {
   title: string;
   memoryCount: number;
@@ -18,7 +20,10 @@ interface CollectionTitleProps {
 export function CollectionTitle({ title, memoryCount, children }: CollectionTitleProps): ReactNode {
   return (
     <View>
-      <LargeTitle title={title} />
+      <LargeTitle
+        title={title}
+        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'headline' : 'display'}
+      />
       <ChipGroup style={styles.summary}>
         <AppText color="textSecondary">{commonStrings.formatMemoryCount(memoryCount)}</AppText>
         {memoryCount > 0 && children}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { FannedCards } from './FannedCards';
@@ -16,15 +17,21 @@ interface EmptyStateProps {
 
 /** Fills the remaining height with a centred message, and scrolls where it does not fit. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  const { isShortWindow, isCompactHeight } = useLayout();
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrollContent}
+      contentContainerStyle={[
+        styles.scrollContent,
+        isCompactHeight && styles.compact,
+        isShortWindow && styles.inline,
+      ]}
     >
-      <View style={styles.content}>
-        <FannedCards icon={icon} />
-        <AppText role="heading" variant="headline" align="center" style={styles.title}>
+      <FannedCards icon={icon} isCompact={isCompactHeight && !isShortWindow} />
+      <View style={[styles.content, isShortWindow && styles.inlineContent]}>
+        <AppText role="heading" variant="headline" align="center">
           {title}
         </AppText>
         {message !== undefined && (
@@ -43,12 +50,16 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.lg,
     paddingHorizontal: spacing.page,
     paddingTop: spacing.xl,
     // Clears the floating Add button.
     paddingBottom: 2 * spacing.xxl,
   },
+  compact: { paddingTop: spacing.sm },
+  // In a short window, the Add button is cleared at the side.
+  inline: { flexDirection: 'row', paddingHorizontal: 132, paddingBottom: spacing.xl },
   content: { width: '100%', maxWidth: 310, gap: spacing.xs },
-  title: { marginTop: spacing.sm },
+  inlineContent: { flexShrink: 1 },
   actions: { gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -31,9 +31,9 @@ export function FieldRow({
 
   const content = (
     <View testID="field-row" style={isLargeText ? styles.stacked : styles.inline}>
-      <AppText color="textSecondary" style={!isLargeText && { width: labelWidth * fontScale }}>
-        {label}
-      </AppText>
+      <View style={!isLargeText && [styles.inlineLabel, { width: labelWidth * fontScale }]}>
+        <AppText color="textSecondary">{label}</AppText>
+      </View>
       <View style={!isLargeText && styles.inlineValue}>{children}</View>
     </View>
   );
@@ -57,6 +57,8 @@ const themedStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.border,
   },
   inline: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  // The label stays beside the first line of a value that wraps.
+  inlineLabel: { minHeight: sizes.touchTarget, alignSelf: 'flex-start', justifyContent: 'center' },
   inlineValue: { flex: 1 },
   stacked: { flex: 1, flexDirection: 'column', paddingVertical: spacing.xxs },
 }));

@@ -7,16 +7,19 @@ import { ChipGroup } from './ChipGroup';
 
 interface LargeTitleProps {
   title: string;
+  variant?: 'display' | 'headline' | 'title';
   /** Trailing actions, which wrap under the title where the row is too narrow. */
   children?: ReactNode;
 }
 
-export function LargeTitle({ title, children }: LargeTitleProps): ReactNode {
+export function LargeTitle({ title, variant = 'display', children }: LargeTitleProps): ReactNode {
   return (
     <View style={styles.row}>
-      <AppText role="heading" variant="display" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText role="heading" variant={variant}>
+          {title}
+        </AppText>
+      </View>
       <ChipGroup style={styles.actions}>{children}</ChipGroup>
     </View>
   );
@@ -31,6 +34,11 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     paddingVertical: 6,
   },
-  title: { flexShrink: 1, minHeight: sizes.touchTarget, paddingTop: spacing.xxs },
+  title: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingTop: spacing.xxs,
+  },
   actions: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { commonStrings } from '../strings/common';
 import { createThemedStyles, useStyles } from '../theme/themedStyles';
 import { MAX_BAR_FONT_SCALE, spacing } from '../theme/tokens';
@@ -32,10 +33,14 @@ export function NavigationBar({
   children,
 }: NavigationBarProps): ReactNode {
   const styles = useStyles(themedStyles);
+  const { isLargeText } = useLayout();
+  // A title in large text needs all the width between the controls, so it is not centred.
+  const isTitleStretched = title !== undefined && isLargeText;
+  const isTitleCentered = title !== undefined && !isLargeText;
 
   return (
     <View style={[styles.bar, hasDivider && styles.divided]}>
-      <View style={styles.leading}>
+      <View style={[styles.leading, !isTitleStretched && styles.flexible]}>
         {onClose ? (
           <IconButton icon={X} iconSize={24} label={commonStrings.close} onPress={onClose} />
         ) : (
@@ -49,14 +54,15 @@ export function NavigationBar({
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}
+          style={[
+            styles.title,
+            isTitleStretched ? styles.flexible : { maxWidth: onClose && !children ? '60%' : '40%' },
+          ]}
         >
           {title}
         </AppText>
       )}
-      <View style={[styles.trailing, title !== undefined && styles.trailingAfterTitle]}>
-        {children}
-      </View>
+      <View style={[styles.trailing, isTitleCentered && styles.flexible]}>{children}</View>
     </View>
   );
 }
@@ -71,13 +77,13 @@ const themedStyles = createThemedStyles((colors) => ({
   },
   divided: { borderBottomColor: colors.border },
   // Both sides have the same total padding, which keeps the title centred.
-  leading: { flex: 1, flexDirection: 'row', paddingLeft: spacing.xs, paddingRight: spacing.sm },
-  title: { maxWidth: '40%', paddingTop: 2 },
+  leading: { flexDirection: 'row', paddingLeft: spacing.xs, paddingRight: spacing.sm },
+  title: { paddingTop: 2 },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingRight: spacing.page,
   },
-  trailingAfterTitle: { flex: 1 },
+  flexible: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { commonStrings } from '../strings/common';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -33,11 +34,12 @@ export function Notice({
   dismissLabel,
   style,
 }: NoticeProps): ReactNode {
+  const { isLargeText } = useLayout();
   const color = tone === 'error' ? 'error' : 'textSecondary';
 
   return (
     <Card style={[styles.card, onDismiss && styles.dismissible, style]}>
-      {icon && <Icon icon={icon} size={20} color={color} />}
+      {icon && !isLargeText && <Icon icon={icon} size={20} color={color} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           {title !== undefined && <AppText variant="bodyMedium">{title}</AppText>}

@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { Divider } from './Divider';
 
 const TAB_PADDING = 11;
+/** Keeps three short labels in view on a narrow screen. */
+const MAX_FONT_SCALE = 1.5;
 
 interface SegmentedTabsProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -48,6 +50,7 @@ export function SegmentedTabs<Value extends string>({
                 <AppText
                   variant={isSelected ? 'button' : 'bodyMedium'}
                   color={isSelected ? 'textPrimary' : 'textSecondary'}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
                 >
                   {option.label}
                 </AppText>

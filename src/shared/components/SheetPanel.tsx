@@ -114,7 +114,9 @@ const themedStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
+    backgroundColor: colors.sheet,
+    // A 1-point outline, since the backdrop alone does not separate two dark surfaces.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   tallPanel: { flex: 1, maxHeight: 724 },
   tabletPanel: { borderRadius: radii.sheet },

@@ -12,6 +12,7 @@ interface TextButtonProps extends Omit<AppPressableProps, 'children'> {
   icon?: IconComponent;
   color?: ColorName;
   size?: 'regular' | 'small';
+  maxFontSizeMultiplier?: number;
 }
 
 export function TextButton({
@@ -19,6 +20,7 @@ export function TextButton({
   icon,
   color,
   size = 'regular',
+  maxFontSizeMultiplier,
   style,
   ...pressableProps
 }: TextButtonProps): ReactNode {
@@ -26,7 +28,12 @@ export function TextButton({
   return (
     <AppPressable aria-label={label} {...pressableProps} style={[styles.button, style]}>
       {icon && <Icon icon={icon} size={isSmall ? 16 : 20} color={color} />}
-      <AppText variant={isSmall ? 'label' : 'button'} color={color} style={styles.label}>
+      <AppText
+        variant={isSmall ? 'label' : 'button'}
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </AppPressable>

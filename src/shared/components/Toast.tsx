@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayout } from '../hooks/useLayout';
 import { createThemedStyles, useStyles } from '../theme/themedStyles';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -13,6 +14,8 @@ import { TextButton } from './TextButton';
 
 /** Clears the tab bar and the floating Add button. */
 const BOTTOM_OFFSET = 136;
+/** On a phone in landscape, the toast fits beside the Add button. */
+const SHORT_WINDOW_BOTTOM_OFFSET = 60;
 
 interface ToastProps {
   message: string;
@@ -22,7 +25,9 @@ interface ToastProps {
 
 export function Toast({ message, action, onHide }: ToastProps): ReactNode {
   const styles = useStyles(themedStyles);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const { isShortWindow, isLargeText } = useLayout();
+  const bottom =
+    useSafeAreaInsets().bottom + (isShortWindow ? SHORT_WINDOW_BOTTOM_OFFSET : BOTTOM_OFFSET);
   useAnnouncement(message);
 
   function runAction(): void {
@@ -35,8 +40,12 @@ export function Toast({ message, action, onHide }: ToastProps): ReactNode {
       offset={{ opened: bottom - spacing.md }}
       style={[styles.container, { bottom }]}
     >
-      <View style={[styles.toast, !action && styles.passive]}>
-        <AppText role="status" color="onPrimary" style={styles.message}>
+      <View style={[styles.toast, !isLargeText && styles.inlineToast, !action && styles.passive]}>
+        <AppText
+          role="status"
+          color="onPrimary"
+          style={[styles.message, isLargeText ? styles.stackedMessage : styles.inlineMessage]}
+        >
           {message}
         </AppText>
         {action && <TextButton label={action.label} color="onPrimary" onPress={runAction} />}
@@ -65,14 +74,15 @@ const themedStyles = createThemedStyles((colors) => ({
     width: '100%',
     maxWidth: 420,
     minHeight: sizes.field,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    alignItems: 'flex-end',
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },
+  inlineToast: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { paddingVertical: spacing.sm },
+  inlineMessage: { flex: 1 },
+  stackedMessage: { alignSelf: 'stretch' },
 }));

@@ -3,6 +3,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_TABLET_SHORT_EDGE = 600;
 const MIN_LARGE_FONT_SCALE = 1.5;
+const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_HEIGHT = 620;
 const COLUMN_WIDTH = 180;
 const LARGE_TEXT_COLUMN_WIDTH = 360;
 
@@ -12,6 +14,10 @@ interface Layout {
   /** True on a phone in landscape. */
   isShortWindow: boolean;
   isLargeText: boolean;
+  /** True on the narrowest phones. */
+  isCompactWidth: boolean;
+  /** True where few lines of text fit: a small phone, a phone in landscape, or large text. */
+  isCompactHeight: boolean;
   /** Number of memory tiles in one row of a pane that is `paneWidth` points wide. */
   getColumnCount: (paneWidth: number) => number;
 }
@@ -23,6 +29,8 @@ export function useLayout(): Layout {
   const isLandscape = width > height;
   const isShortWindow = isLandscape && !isTablet;
   const isLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
+  const isCompactWidth = width < MIN_REGULAR_WIDTH;
+  const isCompactHeight = height / fontScale < MIN_REGULAR_HEIGHT;
 
   function getColumnCount(paneWidth: number): number {
     if (isLargeText) return Math.max(1, Math.floor(paneWidth / LARGE_TEXT_COLUMN_WIDTH));
@@ -30,5 +38,13 @@ export function useLayout(): Layout {
     return isTablet ? clamp(columnCount, 4, 6) : clamp(columnCount, 2, 4);
   }
 
-  return { isTablet, isLandscape, isShortWindow, isLargeText, getColumnCount };
+  return {
+    isTablet,
+    isLandscape,
+    isShortWindow,
+    isLargeText,
+    isCompactWidth,
+    isCompactHeight,
+    getColumnCount,
+  };
 }

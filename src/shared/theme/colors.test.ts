@@ -18,7 +18,7 @@ function getContrastRatio(...colors) {
 
 const colorPairs = [
   ...['textPrimary', 'textSecondary', 'treasured', 'error'].flatMap((text) =>
-    ['background', 'surface', 'surfaceMuted'].map((background) => [text, background]),
+    ['background', 'surface', 'surfaceMuted', 'sheet'].map((background) => [text, background]),
   ),
   ['onPrimary', 'primary'],
   ['textPrimary', 'highlight'],

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Divider } from '@/shared/components/Divider';
 import { ListRow } from '@/shared/components/ListRow';
-import { TextButton } from '@/shared/components/TextButton';
 import { Toggle } from '@/shared/components/Toggle';
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
@@ -69,7 +68,11 @@ export function RestorePreviewCard({
             onPress={flow.startRestore}
           />
         )}
-        <TextButton label={backupStrings.chooseDirectory} onPress={flow.chooseDirectory} />
+        <Button
+          variant="secondary"
+          label={backupStrings.chooseDirectory}
+          onPress={flow.chooseDirectory}
+        />
       </StatusCard>
       <CountRow title={strings.newMemories} count={newMemoryCount} />
       <CountRow title={strings.updatedMemories} count={updatedMemoryCount} />

@@ -4,7 +4,6 @@ import FolderSearch from 'lucide-react-native/icons/folder-search';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/shared/components/Button';
-import { TextButton } from '@/shared/components/TextButton';
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
 import { restoreStrings as strings } from '@/shared/strings/restore';
@@ -30,7 +29,11 @@ export function RestoreStep(): ReactNode {
         message={getErrorMessage(restore.error)}
       >
         <Button label={commonStrings.retry} onPress={flow.startRestore} />
-        <TextButton label={backupStrings.chooseDirectory} onPress={flow.chooseDirectory} />
+        <Button
+          variant="secondary"
+          label={backupStrings.chooseDirectory}
+          onPress={flow.chooseDirectory}
+        />
       </StatusCard>
     );
   }

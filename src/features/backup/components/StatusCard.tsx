@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { FannedCards } from '@/shared/components/FannedCards';
 import type { IconComponent } from '@/shared/components/Icon';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { spacing } from '@/shared/theme/tokens';
-
-// In a shorter window, the illustration would push the button out of view.
-const MIN_ILLUSTRATED_HEIGHT = 620;
 
 interface StatusCardProps {
   icon: IconComponent;
@@ -21,11 +19,11 @@ interface StatusCardProps {
 
 /** The one prominent element of the Backup and Restore screens. */
 export function StatusCard({ icon, title, message, children }: StatusCardProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { isCompactHeight } = useLayout();
   useAnnouncement(title);
   return (
     <Card size="large" style={styles.card}>
-      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <FannedCards icon={icon} />}
+      {!isCompactHeight && <FannedCards icon={icon} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="title" align="center" style={styles.title}>
           {title}

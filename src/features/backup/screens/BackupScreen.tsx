@@ -7,6 +7,7 @@ import { Screen } from '@/shared/components/Screen';
 import { ScrollPage } from '@/shared/components/ScrollPage';
 import { Skeleton } from '@/shared/components/Skeleton';
 import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
 import { radii, spacing } from '@/shared/theme/tokens';
@@ -18,6 +19,7 @@ import { useBackupStatus } from '../hooks/useBackupStatus';
 
 export function BackupScreen({ isFromGallery }: { isFromGallery: boolean }): ReactNode {
   const { data: status, error, refetch } = useBackupStatus();
+  const { isCompactHeight } = useLayout();
   const flow = useBackupFlow(status?.rootUri ?? null);
 
   return (
@@ -34,7 +36,7 @@ export function BackupScreen({ isFromGallery }: { isFromGallery: boolean }): Rea
             </>
           ) : (
             <SkeletonGroup style={styles.skeleton}>
-              <Skeleton height={324} radius={radii.sheet} />
+              <Skeleton height={isCompactHeight ? 182 : 324} radius={radii.sheet} />
               <Skeleton width="55%" />
               <Skeleton width="70%" />
             </SkeletonGroup>

@@ -15,7 +15,7 @@ import { OptionSheet } from '@/shared/components/OptionSheet';
 import { batchStrings } from '@/shared/strings/batch';
 import { commonStrings } from '@/shared/strings/common';
 import { pickerStrings } from '@/shared/strings/pickers';
-import { spacing } from '@/shared/theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme/tokens';
 
 import type { BatchDetails } from '../hooks/useBatchDetails';
 import { formatDetail, shortenName } from '../utils/formatDetail';
@@ -36,6 +36,7 @@ function ValueChip({ details, field }: { details: BatchDetails; field: PickerFie
         icon={isPinned ? Pin : PinOff}
         variant="highlight"
         isSelected={isPinned}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => details.togglePin(field)}
         style={styles.valueChip}
       />
@@ -65,6 +66,7 @@ export function BatchDetailsBar({ details }: { details: BatchDetails }): ReactNo
             <Chip
               key={name}
               label={shortenName(name, senderNames)}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               aria-label={commonStrings.formatFrom(name)}
               onPress={() => details.changeValues({ senders: [name] })}
             />
@@ -72,6 +74,7 @@ export function BatchDetailsBar({ details }: { details: BatchDetails }): ReactNo
         {offersSenders && (
           <Chip
             label={pickerStrings.fields.senders.title}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             onPress={() => setPickerField('senders')}
           />
         )}
@@ -79,7 +82,12 @@ export function BatchDetailsBar({ details }: { details: BatchDetails }): ReactNo
           <ValueChip key={field} details={details} field={field} />
         ))}
       </ChipRow>
-      <Chip icon={Plus} label={strings.open} onPress={() => setIsMenuVisible(true)} />
+      <Chip
+        icon={Plus}
+        label={strings.open}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        onPress={() => setIsMenuVisible(true)}
+      />
       <OptionSheet
         visible={isMenuVisible}
         title={strings.title}

@@ -9,7 +9,7 @@ import { Chip } from '@/shared/components/Chip';
 import { batchStrings } from '@/shared/strings/batch';
 import { commonStrings } from '@/shared/strings/common';
 import { createThemedStyles, useStyles } from '@/shared/theme/themedStyles';
-import { radii, spacing } from '@/shared/theme/tokens';
+import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/shared/theme/tokens';
 
 import { GROUP_SIZES } from '../utils/groupPhotos';
 
@@ -25,7 +25,11 @@ export function PhotoGroupRow({ position, photos, onResize }: PhotoGroupRowProps
   return (
     <View style={styles.group}>
       <View style={styles.header}>
-        <AppText variant="itemTitle" style={styles.title}>
+        <AppText
+          variant="itemTitle"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {batchStrings.import.formatKeepsake(position)}
         </AppText>
         {GROUP_SIZES.map((size) => (
@@ -42,7 +46,15 @@ export function PhotoGroupRow({ position, photos, onResize }: PhotoGroupRowProps
       <View style={styles.photos}>
         {photos.map(({ uri }, index) => (
           <View key={index} style={styles.photo}>
-            <Image source={uri} recyclingKey={uri} cachePolicy="memory" style={styles.preview} />
+            <View style={styles.tile}>
+              <Image
+                source={uri}
+                recyclingKey={uri}
+                cachePolicy="memory"
+                contentFit="contain"
+                style={styles.preview}
+              />
+            </View>
             <AppText variant="caption" color="textSecondary" align="center">
               {commonStrings.roles[IMAGE_ROLES[index]]}
             </AppText>
@@ -60,5 +72,11 @@ const themedStyles = createThemedStyles((colors) => ({
   size: { justifyContent: 'flex-end' },
   photos: { flexDirection: 'row', columnGap: '2%', marginVertical: spacing.xxs },
   photo: { width: '32%', gap: spacing.xxs },
-  preview: { aspectRatio: 1, borderRadius: radii.thumbnail, backgroundColor: colors.surfaceMuted },
+  preview: { flex: 1 },
+  tile: {
+    aspectRatio: 1,
+    padding: spacing.xs,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surfaceMuted,
+  },
 }));

@@ -21,8 +21,8 @@ const IMAGE_HEIGHT_RATIO = 0.57;
 
 export function ReviewItem({ memory, width }: { memory: Memory; width: number }): ReactNode {
   const styles = useStyles(themedStyles);
-  const { isLargeText } = useLayout();
-  const isSingleColumn = isLargeText || memory.images.length === 1;
+  const { isLargeText, isCompactWidth } = useLayout();
+  const isSingleColumn = isLargeText || isCompactWidth || memory.images.length === 1;
   const imageSize = {
     width: isSingleColumn ? width : Math.floor((width - spacing.sm) / 2),
     height: width * IMAGE_HEIGHT_RATIO,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { captureStrings } from '@/shared/strings/capture';
 import { commonStrings } from '@/shared/strings/common';
-import { spacing } from '@/shared/theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme/tokens';
 
 import type { CaptureSession } from '../hooks/useCaptureSession';
 import { BatchControl } from './BatchControl';
@@ -36,6 +36,7 @@ export function CaptureControls({ session }: { session: CaptureSession }): React
             label={step.replacedImage ? commonStrings.cancel : captureStrings.skip}
             disabled={isLastStep ? !canFinish : isBusy}
             onPress={isLastStep ? finishItem : step.advanceStep}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.button}
           />
         }
@@ -44,6 +45,7 @@ export function CaptureControls({ session }: { session: CaptureSession }): React
             label={session.isBatch ? captureStrings.nextItem : commonStrings.done}
             disabled={!canFinish}
             onPress={finishItem}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.button}
           />
         }

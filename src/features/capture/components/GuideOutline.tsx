@@ -7,13 +7,14 @@ import type { Size } from '@/lib/services/imageCodec';
 import { radii, spacing } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
-/** Room for the instruction above the outline, and for the buttons below it. */
-export const INSTRUCTION_HEIGHT = 68;
+/** Height reserved for the buttons below the outline. */
 const BUTTON_ROW_HEIGHT = 52;
 const RADIUS = radii.thumbnail;
 
 interface GuideOutlineProps {
   size: Size;
+  /** Height reserved for the instruction above the outline. */
+  topInset: number;
   isLandscape: boolean;
   hasFold: boolean;
 }
@@ -30,18 +31,23 @@ function createRoundedRectPath(left: number, top: number, right: number, bottom:
 }
 
 /** Dims the preview around a card-shaped outline. It guides framing and never crops. */
-export function GuideOutline({ size, isLandscape, hasFold }: GuideOutlineProps): ReactNode {
+export function GuideOutline({
+  size,
+  topInset,
+  isLandscape,
+  hasFold,
+}: GuideOutlineProps): ReactNode {
   const { colors } = useTheme();
   const bounds = {
     width: size.width - 2 * spacing.md,
-    height: size.height - INSTRUCTION_HEIGHT - BUTTON_ROW_HEIGHT,
+    height: size.height - topInset - BUTTON_ROW_HEIGHT,
   };
   const { width, height } = fitSize(
     isLandscape ? { width: 7, height: 5 } : { width: 5, height: 7 },
     bounds,
   );
   const centerX = size.width / 2;
-  const centerY = INSTRUCTION_HEIGHT + bounds.height / 2;
+  const centerY = topInset + bounds.height / 2;
   const [left, right] = [centerX - width / 2, centerX + width / 2];
   const [top, bottom] = [centerY - height / 2, centerY + height / 2];
   const outlinePath = createRoundedRectPath(left, top, right, bottom);

@@ -1,5 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Ratio from 'lucide-react-native/icons/ratio';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -14,15 +15,16 @@ import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useElementSize } from '@/shared/hooks/useElementSize';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { captureStrings } from '@/shared/strings/capture';
-import { spacing } from '@/shared/theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme/tokens';
 import { getErrorMessage } from '@/shared/utils/errors';
 
 import type { Camera } from '../hooks/useCamera';
-import { GuideOutline, INSTRUCTION_HEIGHT } from './GuideOutline';
+import { GuideOutline } from './GuideOutline';
 
 // `zoom` is a fraction of a maximum that expo-camera does not report: an exponent of about 150 on
 // iOS, and a factor of about 9 on Android.
 const DOUBLE_ZOOM = Platform.OS === 'ios' ? 0.14 : 0.22;
+const MIN_INSTRUCTION_HEIGHT = 68;
 
 interface CameraPreviewProps {
   camera: Camera;
@@ -60,6 +62,10 @@ export function Viewfinder({ camera, role, instruction }: ViewfinderProps): Reac
   const isFocused = useIsFocused();
   const { isLandscape } = useLayout();
   const [stageSize, handleLayout] = useElementSize({ width: 390, height: 520 });
+  const [instructionSize, handleInstructionLayout] = useElementSize({
+    width: 0,
+    height: MIN_INSTRUCTION_HEIGHT,
+  });
   const [zoomFactor, setZoomFactor] = useState<1 | 2>(1);
   const [isOutlineTurned, setIsOutlineTurned] = useState(false);
   // iOS crops the photo to the preview, so the preview has the sensor's proportions.
@@ -77,22 +83,24 @@ export function Viewfinder({ camera, role, instruction }: ViewfinderProps): Reac
         {isFocused && <CameraPreview camera={camera} size={previewSize} zoomFactor={zoomFactor} />}
         <GuideOutline
           size={previewSize}
+          topInset={instructionSize.height}
           isLandscape={isWideRole !== isOutlineTurned}
           hasFold={role === 'inside'}
         />
       </View>
       <View style={[styles.overlay, { height: previewSize.height }]}>
-        <View style={styles.instruction}>
-          <AppText variant="title" align="center">
+        <View onLayout={handleInstructionLayout} style={styles.instruction}>
+          <AppText variant="title" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {instruction.title}
           </AppText>
-          <AppText variant="caption" align="center">
+          <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {instruction.hint}
           </AppText>
         </View>
         {camera.captureError && (
           <Notice
             tone="error"
+            icon={CircleAlert}
             message={getErrorMessage(camera.captureError)}
             style={styles.error}
           />
@@ -102,6 +110,7 @@ export function Viewfinder({ camera, role, instruction }: ViewfinderProps): Reac
             label={captureStrings.formatZoom(zoomFactor)}
             aria-label={captureStrings.formatZoomLabel(zoomFactor)}
             isSelected={zoomFactor === 2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             onPress={() => setZoomFactor(zoomFactor === 1 ? 2 : 1)}
           />
           <Chip
@@ -124,7 +133,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   instruction: {
-    minHeight: INSTRUCTION_HEIGHT,
+    minHeight: MIN_INSTRUCTION_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BackupNotice } from '@/features/backup';
 import { DraftNotice } from '@/features/editor';
@@ -7,6 +7,7 @@ import { PlayMontageButton } from '@/features/montage';
 import { Chip } from '@/shared/components/Chip';
 import { LargeTitle } from '@/shared/components/LargeTitle';
 import { SegmentedTabs } from '@/shared/components/SegmentedTabs';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { commonStrings } from '@/shared/strings/common';
 import { galleryStrings } from '@/shared/strings/gallery';
 import { spacing } from '@/shared/theme/tokens';
@@ -15,9 +16,6 @@ import type { GalleryFilter } from '../hooks/useGalleryFilter';
 import type { Selection } from '../hooks/useSelection';
 import { ExampleNotice } from './ExampleNotice';
 import { FilterChipRow } from './FilterChipRow';
-
-/** In a narrower window, the title and two labelled buttons do not fit on one row. */
-const MIN_LABELED_MONTAGE_WIDTH = 360;
 
 const SEGMENT_OPTIONS = (['all', 'treasured', 'recent'] as const).map((value) => ({
   value,
@@ -37,7 +35,7 @@ export function GalleryHeader({
   hasFilters,
   hasMemories,
 }: GalleryHeaderProps): ReactNode {
-  const montageVariant = useWindowDimensions().width < MIN_LABELED_MONTAGE_WIDTH ? 'icon' : 'pill';
+  const montageVariant = useLayout().isCompactWidth ? 'icon' : 'pill';
 
   return (
     <View style={styles.header}>

@@ -44,7 +44,7 @@ export function AdjustmentRow({
   }
 
   return (
-    <View style={[styles.row, !isLargeText && styles.inlineRow]}>
+    <View testID="adjustment-row" style={[styles.row, !isLargeText && styles.inlineRow]}>
       <AppText aria-hidden style={{ minWidth: LABEL_WIDTH * fontScale }}>
         {strings.names[name]}
       </AppText>

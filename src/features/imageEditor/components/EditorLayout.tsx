@@ -46,6 +46,14 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.xxs,
   },
-  sideControls: { width: '50%', minWidth: 320, maxWidth: 400, justifyContent: 'flex-end' },
+  sideControls: {
+    width: '50%',
+    minWidth: 320,
+    maxWidth: 400,
+    height: '100%',
+    maxHeight: 360,
+    alignSelf: 'center',
+    justifyContent: 'flex-end',
+  },
   panel: { flexGrow: 0 },
 });

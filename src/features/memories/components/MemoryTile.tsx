@@ -16,8 +16,8 @@ import { MemoryCover } from './MemoryCover';
 import { TileMark } from './TileMark';
 import type { TileLayout } from '../hooks/useTileLayout';
 
-/** A narrower tile has a smaller title and omits the occasion. */
-const MIN_FULL_TILE_WIDTH = 120;
+const MIN_WIDTH_FOR_LARGE_TITLE = 120;
+const MIN_WIDTH_FOR_OCCASION = 145;
 
 interface MemoryTileProps {
   memory: MemorySummary;
@@ -40,7 +40,7 @@ function getAccessibilityLabel(memory: MemorySummary): string {
 
 function getCaption(memory: MemorySummary, { density, tileWidth }: TileLayout): string | null {
   if (density === 'compact') return memory.memoryDate ? null : commonStrings.dateUnknown;
-  if (tileWidth < MIN_FULL_TILE_WIDTH) return formatMemoryDate(memory.memoryDate, 'short');
+  if (tileWidth < MIN_WIDTH_FOR_OCCASION) return formatMemoryDate(memory.memoryDate, 'short');
   return formatMemoryCaption(memory);
 }
 
@@ -53,7 +53,7 @@ export function MemoryTile({
   onLongPress,
 }: MemoryTileProps): ReactNode {
   const caption = getCaption(memory, layout);
-  const titleVariant = layout.tileWidth >= MIN_FULL_TILE_WIDTH ? 'itemTitle' : 'caption';
+  const titleVariant = layout.tileWidth >= MIN_WIDTH_FOR_LARGE_TITLE ? 'itemTitle' : 'caption';
 
   return (
     <AppPressable

@@ -3,10 +3,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactNode } from 'react';
 
+import { Chip } from '@/shared/components/Chip';
 import { OptionSheet } from '@/shared/components/OptionSheet';
 import { Sheet } from '@/shared/components/Sheet';
 import { commonStrings } from '@/shared/strings/common';
 import { labelActionStrings } from '@/shared/strings/labelActions';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 
 import { useLabels } from '../hooks/useLabels';
 import type { LabelSummary } from '../types';
@@ -81,6 +83,13 @@ function SelectedLabelSheets({
         size="tall"
         visible={visibleSheet === 'merge'}
         title={labelActionStrings.mergeInto}
+        action={
+          <Chip
+            label={commonStrings.cancel}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            onPress={closeSheet}
+          />
+        }
         onClose={closeSheet}
         onDismissed={confirmPendingMerge}
       >

@@ -11,6 +11,7 @@ import { useServices } from '@/lib/services/ServicesContext';
 import { IconButton } from '@/shared/components/IconButton';
 import { TextButton } from '@/shared/components/TextButton';
 import { commonStrings } from '@/shared/strings/common';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { playLightHaptic } from '@/shared/utils/haptics';
 
 export function MemoryActions({ memory }: { memory: Memory }): ReactNode {
@@ -38,6 +39,7 @@ export function MemoryActions({ memory }: { memory: Memory }): ReactNode {
         <PlayMontageButton variant="icon" query={{ memoryIds: [memory.id] }} title={memory.title} />
       )}
       <TextButton
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         label={commonStrings.edit}
         onPress={() => editMemory(memory.id)}
         style={styles.edit}

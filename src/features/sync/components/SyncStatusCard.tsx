@@ -9,6 +9,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { FannedCards } from '@/shared/components/FannedCards';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { spacing } from '@/shared/theme/tokens';
 
 import { useStatusAction } from '../hooks/useStatusAction';
@@ -19,13 +20,14 @@ import { SyncActivity } from './SyncActivity';
 const ICONS = { off: CloudOff, syncing: CloudSync, upToDate: CloudCheck, unavailable: CloudAlert };
 
 export function SyncStatusCard(): ReactNode {
+  const { isCompactHeight } = useLayout();
   const status = useSyncState('status');
   const action = useStatusAction(status);
   const { summary, advice } = describeStatus(status);
 
   return (
     <Card size="large" style={styles.card}>
-      <FannedCards icon={ICONS[status.state]} />
+      {!isCompactHeight && <FannedCards icon={ICONS[status.state]} />}
       <AppText role="heading" variant="title" align="center" style={styles.summary}>
         {summary}
       </AppText>

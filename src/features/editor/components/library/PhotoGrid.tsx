@@ -40,7 +40,7 @@ export function PhotoGrid({
       <SkeletonGroup style={[styles.content, styles.skeleton]}>
         {range(columnCount * SKELETON_ROW_COUNT).map((index) => (
           <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-            <View style={styles.photo} />
+            <View style={styles.tile} />
           </View>
         ))}
       </SkeletonGroup>
@@ -87,13 +87,16 @@ function PhotoCell({ photo, label, selectedIndex, onPress }: PhotoCellProps): Re
       onPress={onPress}
       style={styles.cell}
     >
-      <Image
-        source={photo.previewUri}
-        recyclingKey={photo.id}
-        cachePolicy="memory"
-        transition={durationsMs.short}
-        style={styles.photo}
-      />
+      <View style={styles.tile}>
+        <Image
+          source={photo.previewUri}
+          recyclingKey={photo.id}
+          cachePolicy="memory"
+          transition={durationsMs.short}
+          contentFit="contain"
+          style={styles.photo}
+        />
+      </View>
       <View style={[styles.badge, isSelected && styles.selectedBadge]}>
         {isSelected && (
           <AppText variant="label" color="onPrimary" allowFontScaling={false}>
@@ -115,7 +118,13 @@ const themedStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   cell: { aspectRatio: 1, padding: CELL_PADDING },
-  photo: { flex: 1, borderRadius: radii.thumbnail, backgroundColor: colors.surfaceMuted },
+  photo: { flex: 1 },
+  tile: {
+    flex: 1,
+    padding: spacing.xs,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surfaceMuted,
+  },
   badge: {
     position: 'absolute',
     top: 10,

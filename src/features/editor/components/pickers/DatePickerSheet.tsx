@@ -13,7 +13,7 @@ import { Sheet } from '@/shared/components/Sheet';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { commonStrings } from '@/shared/strings/common';
 import { pickerStrings } from '@/shared/strings/pickers';
-import { spacing } from '@/shared/theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme/tokens';
 
 import { useToday } from '../../hooks/useToday';
 import {
@@ -64,8 +64,19 @@ export function DatePickerSheet({
     <>
       <DateSummary date={pickedDate} error={error} />
       <View style={styles.buttons}>
-        <Button variant="secondary" {...clearAction} style={styles.button} />
-        {!isShortWindow && <Button {...doneAction} style={styles.button} />}
+        <Button
+          variant="secondary"
+          {...clearAction}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.button}
+        />
+        {!isShortWindow && (
+          <Button
+            {...doneAction}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.button}
+          />
+        )}
       </View>
     </>
   );
@@ -76,7 +87,11 @@ export function DatePickerSheet({
       title={strings.title}
       action={
         <>
-          <Chip label={strings.today} onPress={() => onDone(today)} />
+          <Chip
+            label={strings.today}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            onPress={() => onDone(today)}
+          />
           {isShortWindow && <PillButton {...doneAction} />}
         </>
       }
@@ -103,7 +118,13 @@ export function DatePickerSheet({
 function DateSummary({ date, error }: { date: string | null; error?: string }): ReactNode {
   if (error !== undefined) return <FieldError message={error} />;
   return (
-    <AppText variant="caption" color="textSecondary" align="center" style={styles.summary}>
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={styles.summary}
+    >
       {date === null ? strings.hint : formatMemoryDate(date, 'long')}
     </AppText>
   );
@@ -114,5 +135,5 @@ const styles = StyleSheet.create({
   summary: { paddingTop: 2 },
   inlineFooter: { gap: spacing.xs, paddingTop: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.xs },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.xxs },
 });
