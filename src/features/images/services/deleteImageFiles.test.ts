@@ -1,5 +1,3 @@
-import { delay } from 'es-toolkit';
-
 import { createTestServices, listStoredFiles } from '@test/createTestServices';
 import { drawQuadrants, importFixture, listImagePaths } from '@test/imageFixtures';
 
@@ -77,14 +75,11 @@ describe('removeOrphanedFiles', () => {
     expect(listStoredFiles(services)).toEqual(expectedPaths);
   });
 
-  it('keeps an image that is imported after the references were read', async () => {
-    const removal = removeOrphanedFiles(services, () => delay(200).then(() => []));
+  it('lets an import finish during the removal, and keeps its image', async () => {
+    const pendingImport = importFixture(services, drawQuadrants().jpeg());
 
-    const [newImage] = await Promise.all([
-      importFixture(services, drawQuadrants().jpeg()),
-      removal,
-    ]);
+    await removeOrphanedFiles(services, () => pendingImport.then(() => []));
 
-    expect(listStoredFiles(services)).toEqual([getOriginalPath(newImage)]);
+    expect(listStoredFiles(services)).toEqual([getOriginalPath(await pendingImport)]);
   });
 });

@@ -19,6 +19,11 @@ interface ImageFile {
   path: StoredPath;
 }
 
+/** Previews are left out, because they are needed only while an image is being edited. */
+export function getCurrentCopyPaths(images: ImageVersion[]): Set<StoredPath> {
+  return new Set([...images.map(getRenderedPath), ...images.map(getThumbnailPath)]);
+}
+
 /** Deletes the files that `shouldDelete` selects from one shard of each of `directories`. */
 export async function deleteShardFiles(
   { files }: Services,
@@ -57,7 +62,7 @@ export async function deleteOutdatedCopies(
   images: ImageVersion[],
 ): Promise<void> {
   const imageIds = new Set(images.map((image) => image.id));
-  const currentPaths = new Set([...images.map(getRenderedPath), ...images.map(getThumbnailPath)]);
+  const currentPaths = getCurrentCopyPaths(images);
   const isOutdated = ({ imageId, path }: ImageFile): boolean =>
     imageIds.has(imageId) && !currentPaths.has(path);
 

@@ -13,8 +13,10 @@ interface ImageQueues {
   /** Keeps at most one full-size bitmap in memory. */
   enqueueLargeBitmap: SerialQueue;
   enqueueSmallBitmap: SerialQueue;
-  /** Orders moves into `documents/` after orphan removal, which would delete the new files. */
+  /** Keeps a move into `documents/` from racing with orphan removal for the same path. */
   enqueueDocumentChange: SerialQueue;
+  /** The files written since orphan removal started, which no row or draft may refer to yet. */
+  committedPaths: Set<StoredPath>;
   activeTemporaryPaths: Set<StoredPath>;
 }
 
@@ -26,6 +28,7 @@ export function getImageQueues({ files }: Services): ImageQueues {
     enqueueLargeBitmap: pLimit(1),
     enqueueSmallBitmap: pLimit(1),
     enqueueDocumentChange: pLimit(1),
+    committedPaths: new Set(),
     activeTemporaryPaths: new Set(),
   };
   queuesByStorage.set(files, queues);

@@ -1,50 +1,37 @@
-import { delay, groupBy, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import type { Services } from '@/lib/services/types';
 
 import type { ImageVersion } from '../types';
-import { getShardName, IMAGE_DIRECTORIES } from '../utils/imagePaths';
-import { deleteOutdatedCopies, deleteShardFiles } from './deleteImageFiles';
+import { getShardName, IMAGE_DIRECTORIES, ORIGINALS_DIRECTORY } from '../utils/imagePaths';
+import { deleteShardFiles, getCurrentCopyPaths } from './deleteImageFiles';
+import { forEachShard } from './forEachShard';
 import { getImageQueues } from './imageQueues';
 import { deleteStaleTemporaryFiles } from './temporaryFiles';
 
-const SHARD_NAME_PATTERN = /^[0-9a-f]{2}$/;
-
-async function listShardNames({ files }: Services): Promise<string[]> {
-  const names = await Promise.all(IMAGE_DIRECTORIES.map((path) => files.listEntryNames(path)));
-  return uniq(names.flat()).filter((name) => SHARD_NAME_PATTERN.test(name));
-}
-
-async function cleanShard(
-  services: Services,
-  shardName: string,
-  images: ImageVersion[],
-): Promise<void> {
-  const referencedIds = new Set(images.map((image) => image.id));
-  await deleteShardFiles(
-    services,
-    IMAGE_DIRECTORIES,
-    shardName,
-    ({ imageId }) => !referencedIds.has(imageId),
-  );
-  await deleteOutdatedCopies(services, images);
+function cleanShard(services: Services, shardName: string, images: ImageVersion[]): Promise<void> {
+  const { committedPaths } = getImageQueues(services);
+  const imageIds = new Set(images.map((image) => image.id));
+  const copyPaths = getCurrentCopyPaths(images);
+  return deleteShardFiles(services, IMAGE_DIRECTORIES, shardName, ({ imageId, path }) => {
+    if (committedPaths.has(path)) return false;
+    return path.startsWith(ORIGINALS_DIRECTORY) ? !imageIds.has(imageId) : !copyPaths.has(path);
+  });
 }
 
 /**
  * Deletes the files that no row or draft refers to, and nothing if `listReferencedImages` rejects.
- * Call it at launch, before any import starts: new files wait outside `documents/` until it ends.
+ * Call it at launch, before any import starts. It keeps every file that is written after the call.
  */
-export function removeOrphanedFiles(
+export async function removeOrphanedFiles(
   services: Services,
   listReferencedImages: () => Promise<ImageVersion[]>,
 ): Promise<void> {
-  return getImageQueues(services).enqueueDocumentChange(async () => {
-    const imagesByShard = groupBy(await listReferencedImages(), (image) => getShardName(image.id));
-    for (const shardName of await listShardNames(services)) {
-      await cleanShard(services, shardName, imagesByShard[shardName] ?? []);
-      // Listing is synchronous on a phone, so this yields to the event loop between shards.
-      await delay(0);
-    }
-    await deleteStaleTemporaryFiles(services);
-  });
+  const { committedPaths, enqueueDocumentChange } = getImageQueues(services);
+  committedPaths.clear();
+  const imagesByShard = groupBy(await listReferencedImages(), (image) => getShardName(image.id));
+  await forEachShard((shardName) =>
+    enqueueDocumentChange(() => cleanShard(services, shardName, imagesByShard[shardName] ?? [])),
+  );
+  await deleteStaleTemporaryFiles(services);
 }

@@ -51,10 +51,10 @@ export function commitFile(
   temporaryPath: StoredPath,
   path: StoredPath,
 ): Promise<void> {
+  const { committedPaths, enqueueDocumentChange } = getImageQueues(services);
+  committedPaths.add(path);
   const moveFile = (): Promise<void> => services.files.moveFile(temporaryPath, path);
-  return path.startsWith('documents/')
-    ? getImageQueues(services).enqueueDocumentChange(moveFile)
-    : moveFile();
+  return path.startsWith('documents/') ? enqueueDocumentChange(moveFile) : moveFile();
 }
 
 /** Deletes the temporary files of an earlier process that was killed. */

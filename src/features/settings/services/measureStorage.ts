@@ -1,5 +1,4 @@
-import { delay } from 'es-toolkit';
-
+import { forEachShard } from '@/features/images/services/forEachShard';
 import { RENDERED_DIRECTORY, THUMBNAILS_DIRECTORY } from '@/features/images/utils/imagePaths';
 import type { StoredPath } from '@/lib/services/fileStorage';
 import type { Services } from '@/lib/services/types';
@@ -20,11 +19,9 @@ async function measureShardedDirectory(
   signal?: AbortSignal,
 ): Promise<number> {
   let byteCount = 0;
-  for (const shard of await files.listEntryNames(directory)) {
-    byteCount += (await files.getDirectoryInfo(`${directory}/${shard}`)).byteCount;
-    // The native calls are synchronous, so this yields to the event loop between shards.
-    await delay(0, { signal });
-  }
+  await forEachShard(async (shardName) => {
+    byteCount += (await files.getDirectoryInfo(`${directory}/${shardName}`)).byteCount;
+  }, signal);
   return byteCount;
 }
 
