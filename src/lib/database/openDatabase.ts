@@ -14,6 +14,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   // journal_mode is stored in the file, so it is set only once the version is known to be ours.
   // synchronous = FULL makes a commit survive a power loss.
   await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // A negative size is in KiB. Bulk edits overflow expo-sqlite's default cache of 2 MB.
+  await connection.executeScript('PRAGMA cache_size = -16000');
 
   const enqueue = pLimit(1);
   return {

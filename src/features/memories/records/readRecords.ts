@@ -15,9 +15,10 @@ interface RecordRow {
 
 /** Reads records and tombstones of any kind. An unknown id is left out. */
 export async function readRecords(executor: SqlExecutor, ids: string[]): Promise<StoredRecord[]> {
+  // Ids are random. In rowid order, a bulk edit reads and writes each page once.
   const rows = await executor.query<RecordRow>(
     `SELECT json, revision, syncState, hasCloudCopy, isExample
-     FROM records WHERE id IN ${JSON_LIST}`,
+     FROM records WHERE rowid IN (SELECT rowid FROM records WHERE id IN ${JSON_LIST})`,
     [JSON.stringify(ids)],
   );
   return rows.map((row) => ({
