@@ -17,6 +17,24 @@ test('loads further pages while mounting only the tiles near the viewport', asyn
   expect(await tiles.count()).toBeLessThan(30);
 });
 
+test('returns to the same tile from a memory that was opened after a long scroll', async ({
+  page,
+}) => {
+  await openApp(page, '/?archive=500');
+  const tiles = page.getByRole('button', { name: / · / });
+  await tiles.first().hover();
+  for (let wheelIndex = 0; wheelIndex < 15; wheelIndex++) {
+    await page.mouse.wheel(0, 1500);
+    await page.waitForTimeout(200);
+  }
+  const tile = getButton(page, await tiles.first().getAttribute('aria-label'));
+  await tile.click();
+
+  await getButton(page, /^Back/).click();
+
+  await expect(tile).toBeInViewport();
+});
+
 test('swipes the carousel to the next image', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Show an example').click();

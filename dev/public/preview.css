@@ -38,6 +38,13 @@ div:has(+ input[role='switch']:checked) {
   margin-left: -29px !important;
 }
 
+/* A covered screen keeps its layout, as on a phone. Otherwise FlashList measures empty rows and
+   mounts more until React stops it. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* expo-camera mirrors a webcam's live view, which makes a card unreadable. */
 video {
   transform: none !important;
