@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
+
 import { readContent } from '../archiveFixtures';
 import { createTestServices } from '../createTestServices';
 import { openCamera, takePhoto } from '../screens/captureActions';
 import { pressButton, typeText } from '../screens/screenActions';
-import { listMemoryIds } from '@/features/memories/services/listMemoryIds';
 
 it('saves front, back and two extras in order when the inside is skipped', async () => {
   const services = await createTestServices();

@@ -1,11 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { themeColors } from '@/shared/theme/colors';
+
 import { addMemory, addRenderableMemory } from '../archiveFixtures';
 import { createTestServices } from '../createTestServices';
 import { createFakeRecognizer } from '../fakeRecognizer';
 import { renderApp } from '../screens/renderApp';
 import { typeText } from '../screens/screenActions';
-import { themeColors } from '@/shared/theme/colors';
 
 it('finds a card by the text in its image, and highlights the match', async () => {
   const services = await createTestServices({
