@@ -81,6 +81,11 @@ const hermesRules = {
   ],
 };
 
+const restrictedIndexImports = ['es-toolkit', 'lucide-react-native'].map((name) => ({
+  name,
+  message: 'Import each function or icon by its own path; Metro bundles the whole index.',
+}));
+
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 module.exports = defineConfig([
@@ -118,7 +123,11 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { ...hermesRules, 'import/no-restricted-paths': ['error', { zones: importZones }] },
+    rules: {
+      ...hermesRules,
+      'no-restricted-imports': ['error', ...restrictedIndexImports],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+    },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

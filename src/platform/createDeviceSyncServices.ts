@@ -37,8 +37,11 @@ export function createDeviceSyncServices({ createId }: Services): SyncServices {
     if (account.provider === 'webdav') {
       return createWebDavDrive({ httpClient, createId, signal }, account);
     }
-    // Android does not link the iCloud libraries, so they load on first use.
-    return createICloudDrive((await import('./iCloudContainer')).iCloudContainer, signal);
+    // Android does not link the iCloud libraries, and this check keeps them out of its bundle.
+    if (Platform.OS === 'ios') {
+      return createICloudDrive((await import('./iCloudContainer')).iCloudContainer, signal);
+    }
+    throw new Error(`provider is "icloud" on ${Platform.OS}; expected "webdav"`);
   }
 
   return {

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useWindowDimensions } from 'react-native';
 
 const MIN_TABLET_SHORT_EDGE = 600;

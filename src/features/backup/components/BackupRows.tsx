@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/lib/services/types';

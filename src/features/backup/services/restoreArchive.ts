@@ -1,4 +1,5 @@
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { applyRecords } from '@/features/memories/records/applyRecords';
 import { listLiveImages } from '@/features/memories/records/recordImages';

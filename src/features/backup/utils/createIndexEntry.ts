@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { isTombstone } from '@/features/memories/records/isTombstone';
 import type { ArchiveRecord, ImageRecord, ImageTombstone } from '@/features/memories/records/types';

@@ -1,4 +1,5 @@
-import { compact, escape } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { escape } from 'es-toolkit/string/escape';
 
 import { getCoverImage } from '@/features/memories/utils/getCoverImage';
 import { formatMemoryDate } from '@/features/memories/utils/memoryDate';

@@ -1,4 +1,5 @@
-import { pick, xor } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 
 import type { PickerField } from '@/features/editor';

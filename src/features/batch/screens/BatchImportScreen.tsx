@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { listMemoryRowIds } from '@/features/memories/services/listMemories';
 import { readMemories } from '@/features/memories/tables/memoryQueries';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import type { Href } from 'expo-router';
 
 import type { BatchItem } from '../services/saveBatchItem';

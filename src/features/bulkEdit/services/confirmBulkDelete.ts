@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { countUnprotectedMemories } from '@/features/backup/services/countUnprotectedMemories';
 import { confirmAction } from '@/lib/services/alerts';

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { CameraView } from 'expo-camera';
 import { useState } from 'react';
 

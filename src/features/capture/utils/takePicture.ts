@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import type { CameraView } from 'expo-camera';
 
 import { MIN_FREE_BYTE_COUNT } from '@/features/images/services/temporaryFiles';

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useRouter } from 'expo-router';
 
 import { EMPTY_DETAILS } from '@/features/memories/schema';

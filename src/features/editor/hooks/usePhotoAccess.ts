@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { PhotoAccessResult } from '@/lib/services/photoLibrary';
 import { useServices } from '@/lib/services/ServicesContext';

@@ -1,4 +1,5 @@
-import { keyBy, omit } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { omit } from 'es-toolkit/object/omit';
 import pLimit from 'p-limit';
 
 import type { MemoryContent } from '@/features/memories/types';

@@ -1,4 +1,5 @@
-import { isEqual, sortBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { ImageEdits } from '@/features/images/types';
 import { isCropped, resetCrop } from '@/features/images/utils/imageEdits';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { readRecords } from '@/features/memories/records/readRecords';
 import { getMemory } from '@/features/memories/services/getMemory';

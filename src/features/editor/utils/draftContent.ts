@@ -1,4 +1,5 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { IMAGE_ROLES } from '@/features/images/schema';
 import type { ImageRole } from '@/features/images/types';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Label, LabelKind, LabelSummary } from '@/features/memories/types';
 import { cleanName, getNameKey } from '@/features/memories/utils/labelNames';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { useLabels, useMemoryCount } from '@/features/memories';
 import type { LabelSummary } from '@/features/memories/types';

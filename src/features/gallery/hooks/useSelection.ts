@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 
 import { findPaperCorners } from '@/features/images/services/analyzeImage';

@@ -1,4 +1,6 @@
-import { clamp, isEqual, mapValues } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { Corners, EditedImage, ImageEdits } from '@/features/images/types';
 import {

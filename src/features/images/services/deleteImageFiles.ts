@@ -1,4 +1,5 @@
-import { delay, uniq } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { StoredPath } from '@/lib/services/fileStorage';
 import type { Services } from '@/lib/services/types';

@@ -1,4 +1,5 @@
-import { delay, range } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { range } from 'es-toolkit/math/range';
 
 // The names are computed, because listing 256 directories blocks a phone's JavaScript thread.
 const SHARD_NAMES = range(256).map((index) => index.toString(16).padStart(2, '0'));

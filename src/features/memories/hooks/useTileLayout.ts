@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { useLayout } from '@/shared/hooks/useLayout';
 import { spacing } from '@/shared/theme/tokens';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { SqlExecutor } from '@/lib/database/types';
 import { memoryStrings } from '@/shared/strings/memories';

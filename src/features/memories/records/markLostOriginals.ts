@@ -1,4 +1,6 @@
-import { delay, groupBy, sumBy } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { EditedImage } from '@/features/images/types';
 import {

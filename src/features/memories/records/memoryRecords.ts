@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import { memoryStrings } from '@/shared/strings/memories';
 import { UserFacingError } from '@/shared/utils/errors';

@@ -1,4 +1,5 @@
-import { isEqual, isPlainObject } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 import { isTombstone } from './isTombstone';
 import type { ArchiveRecord, Field, FieldMap, ImageRecord, ImageTombstone } from './types';

@@ -1,4 +1,5 @@
-import { isEqual, mapValues } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { Field, FieldMap, FieldValues } from './types';
 

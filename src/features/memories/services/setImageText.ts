@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { ImageVersion } from '@/features/images/types';
 import type { Services } from '@/lib/services/types';

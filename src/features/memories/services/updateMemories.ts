@@ -1,4 +1,7 @@
-import { isEqual, mapValues, pickBy, union } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { union } from 'es-toolkit/array/union';
 
 import type { Services } from '@/lib/services/types';
 

@@ -1,4 +1,6 @@
-import { difference, isEqual, pickBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import type { Services } from '@/lib/services/types';
 import { memoryStrings } from '@/shared/strings/memories';

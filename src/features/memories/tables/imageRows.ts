@@ -1,4 +1,5 @@
-import { differenceBy, isEqual } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { EditedImage } from '@/features/images/types';
 import type { SqlExecutor } from '@/lib/database/types';

@@ -1,4 +1,4 @@
-import { isNil } from 'es-toolkit';
+import { isNil } from 'es-toolkit/predicate/isNil';
 
 import { memoryStrings } from '@/shared/strings/memories';
 

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useRef, type ReactNode } from 'react';
 import {
   ScrollView,

@@ -1,4 +1,5 @@
-import { clamp, compact } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { compact } from 'es-toolkit/array/compact';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { xorBy } from 'es-toolkit';
+import { xorBy } from 'es-toolkit/array/xorBy';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 

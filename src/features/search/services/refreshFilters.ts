@@ -1,4 +1,5 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getLabel } from '@/features/memories/services/getLabel';
 import type { Label, LabelKind } from '@/features/memories/types';

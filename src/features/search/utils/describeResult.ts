@@ -1,4 +1,5 @@
-import { compact, difference } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { Label, Memory } from '@/features/memories/types';
 import { formatMemoryDate } from '@/features/memories/utils/memoryDate';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Settings } from '@/lib/settings/settingsStore';
 import { getQueryTerms } from '@/shared/utils/tokenizeText';

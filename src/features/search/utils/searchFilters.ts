@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { MemoryQuery } from '@/features/memories/types';
 import { getQueryTerms } from '@/shared/utils/tokenizeText';

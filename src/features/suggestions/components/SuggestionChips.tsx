@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState, type ReactNode } from 'react';
 
 import type { Memory } from '@/features/memories/types';

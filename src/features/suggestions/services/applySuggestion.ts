@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 
 import { getMemory } from '@/features/memories/services/getMemory';
 import { updateDetails } from '@/features/memories/services/updateDetails';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { MAX_TITLE_LENGTH } from '@/features/memories/schema';
 import type { MemoryDetails } from '@/features/memories/types';

@@ -1,4 +1,4 @@
-import { isSubset } from 'es-toolkit';
+import { isSubset } from 'es-toolkit/array/isSubset';
 
 import { createTermSet, listTerms } from './textLines';
 

@@ -1,5 +1,5 @@
 import { casual, GB, type ParsedResult } from 'chrono-node/en';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { isFutureDate, isValidMemoryDate } from '@/features/memories/utils/memoryDate';
 

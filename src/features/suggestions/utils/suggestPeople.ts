@@ -1,4 +1,6 @@
-import { difference, takeWhile, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { tokenizeText } from '@/shared/utils/tokenizeText';
 

@@ -1,4 +1,5 @@
-import { dropWhile, upperFirst } from 'es-toolkit';
+import { dropWhile } from 'es-toolkit/array/dropWhile';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import type { ImageText } from '../types';
 import { createTermSet, listTerms, splitLines } from './textLines';

@@ -1,4 +1,5 @@
-import { groupBy, union } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { union } from 'es-toolkit/array/union';
 
 import { isTombstone } from '@/features/memories/records/isTombstone';
 

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { isEqual, noop } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { noop } from 'es-toolkit/function/noop';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';

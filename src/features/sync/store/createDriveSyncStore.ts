@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import pLimit from 'p-limit';
 
 import type { CloudDrive } from '../drive/types';

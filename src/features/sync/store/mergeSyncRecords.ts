@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { mergeFields, mergeRecords } from '@/features/memories/records/mergeRecords';
 

@@ -1,4 +1,6 @@
-import { difference, intersection, xor } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
+import { xor } from 'es-toolkit/array/xor';
 
 import type { CloudDrive } from '../drive/types';
 import { isSnapshotOfShard, RECORDS_DIRECTORY, SHARDS } from './cloudLayout';

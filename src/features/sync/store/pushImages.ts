@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 import type { LimitFunction } from 'p-limit';
 
 import { isTombstone } from '@/features/memories/records/isTombstone';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { getFinalName, isTemporaryName } from '../drive/cloudFiles';
 import type { CloudDrive } from '../drive/types';

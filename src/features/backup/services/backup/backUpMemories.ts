@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { BackupRoot, Problem, ServicesWithBackup, TaskOptions } from '../../types';
 import { throwIfCancelled } from '../../utils/cancellation';

@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { ExternalEntry, ExternalStorage } from '../../externalStorage';
 import type { CatalogRow } from '../catalog';

@@ -1,4 +1,6 @@
-import { compact, isEqual, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { ensureRenderedCopy } from '@/features/images/services/ensureImageFile';
 import { getOriginalPath } from '@/features/images/utils/imagePaths';

@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { INDEX_FILE_NAME } from '../../schema';
 import type { BackupRoot, IndexEntry, ServicesWithBackup } from '../../types';

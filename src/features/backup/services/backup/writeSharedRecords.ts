@@ -1,4 +1,6 @@
-import { chunk, groupBy, isEqual } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { isTombstone } from '@/features/memories/records/isTombstone';
 import { queryJson } from '@/features/memories/tables/sql';

@@ -1,4 +1,4 @@
-import { differenceBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import type { StoredPath } from '@/lib/services/fileStorage';
 

@@ -1,4 +1,5 @@
-import { attemptAsync, sortBy } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { UserFacingError } from '@/shared/utils/errors';
 

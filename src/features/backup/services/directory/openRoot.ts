@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { backupStrings } from '@/shared/strings/backup';
 import { UserFacingError } from '@/shared/utils/errors';

@@ -1,4 +1,7 @@
-import { isEqual, mapKeys, mapValues, omit } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 
 import { isTombstone } from '@/features/memories/records/isTombstone';
 import { mergeRecords } from '@/features/memories/records/mergeRecords';

@@ -1,4 +1,8 @@
-import { chunk, delay, isEqual, partition, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { delay } from 'es-toolkit/promise/delay';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { partition } from 'es-toolkit/array/partition';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getOriginalPath } from '@/features/images/utils/imagePaths';
 import { mergeRecords } from '@/features/memories/records/mergeRecords';

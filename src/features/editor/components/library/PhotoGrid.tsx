@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

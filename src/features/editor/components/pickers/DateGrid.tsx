@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { getFailureReason, SyncError } from '../../SyncError';
 import type { WebDavAccount } from '../../types';

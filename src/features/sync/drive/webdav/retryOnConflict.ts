@@ -1,4 +1,4 @@
-import { retry } from 'es-toolkit';
+import { retry } from 'es-toolkit/function/retry';
 
 import { getFailureReason, type FailureReason } from '../../SyncError';
 

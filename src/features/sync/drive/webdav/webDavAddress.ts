@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 
 export const APP_DIRECTORY_NAME = 'KeepsakeArchive';
 
