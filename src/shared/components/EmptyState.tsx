@@ -39,7 +39,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
             {message}
           </AppText>
         )}
-        <View style={styles.actions}>{children}</View>
+        <View style={[styles.actions, isShortWindow && styles.inlineActions]}>{children}</View>
       </View>
     </ScrollView>
   );
@@ -57,9 +57,10 @@ const styles = StyleSheet.create({
     paddingBottom: 2 * spacing.xxl,
   },
   compact: { paddingTop: spacing.sm },
-  // In a short window, the Add button is cleared at the side.
-  inline: { flexDirection: 'row', paddingHorizontal: 132, paddingBottom: spacing.xl },
+  inline: { flexDirection: 'row', paddingBottom: spacing.xl },
   content: { width: '100%', maxWidth: 310, gap: spacing.xs },
   inlineContent: { flexShrink: 1 },
   actions: { gap: spacing.xs, marginTop: spacing.sm },
+  // Clears the floating Add button at the side.
+  inlineActions: { marginHorizontal: spacing.xxl },
 });

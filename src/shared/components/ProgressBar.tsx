@@ -37,7 +37,7 @@ const themedStyles = createThemedStyles((colors) => ({
     alignSelf: 'stretch',
     height: 4,
     borderRadius: radii.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.progressTrack,
   },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

@@ -12,6 +12,7 @@ const lightColors = {
   highlight: '#F3DDB0',
   error: '#B3261E',
   switchTrack: '#2B3D50',
+  progressTrack: '#E2DACB',
   backdrop: 'rgba(24, 33, 44, 0.45)',
 };
 
@@ -32,6 +33,8 @@ const darkColors: ThemeColors = {
   highlight: '#5A4826',
   error: '#F2B8B5',
   switchTrack: '#7189A3',
+  // Translucent, so that it also shows on the montage's tinted background.
+  progressTrack: 'rgba(236, 231, 221, 0.18)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/shared/components/Button';
+import { StatusCard } from '@/shared/components/StatusCard';
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
 import { getErrorMessage } from '@/shared/utils/errors';
@@ -13,7 +14,6 @@ import type { BackupStatus } from '../services/backupStatus';
 import { describeProtection } from '../utils/describeStatus';
 import { ProblemList } from './ProblemList';
 import { ProgressCard } from './ProgressCard';
-import { StatusCard } from './StatusCard';
 
 const strings = backupStrings.card;
 

@@ -5,6 +5,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import type { IconComponent } from '@/shared/components/Icon';
 import { ProgressBar } from '@/shared/components/ProgressBar';
+import { StatusCard } from '@/shared/components/StatusCard';
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
 import { restoreStrings } from '@/shared/strings/restore';
@@ -12,7 +13,6 @@ import { spacing } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
 import type { TaskProgress } from '../types';
-import { StatusCard } from './StatusCard';
 
 interface ProgressCardProps {
   icon: IconComponent;

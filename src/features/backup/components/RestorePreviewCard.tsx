@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Divider } from '@/shared/components/Divider';
 import { ListRow } from '@/shared/components/ListRow';
+import { StatusCard } from '@/shared/components/StatusCard';
 import { Toggle } from '@/shared/components/Toggle';
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
@@ -13,7 +14,6 @@ import { restoreStrings as strings } from '@/shared/strings/restore';
 import type { RestoreFlow } from '../hooks/useRestoreFlow';
 import type { RestoreSummary } from '../types';
 import { ProblemList } from './ProblemList';
-import { StatusCard } from './StatusCard';
 
 function CountRow({ title, count }: { title: string; count: number }): ReactNode {
   return count > 0 && <ListRow title={title} value={commonStrings.formatNumber(count)} />;

@@ -4,11 +4,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/shared/components/Button';
+import { StatusCard } from '@/shared/components/StatusCard';
 import { restoreStrings as strings } from '@/shared/strings/restore';
 
 import type { RestoreReport } from '../types';
 import { ProblemList } from './ProblemList';
-import { StatusCard } from './StatusCard';
 
 export function RestoreReportCard({ report }: { report: RestoreReport }): ReactNode {
   const router = useRouter();

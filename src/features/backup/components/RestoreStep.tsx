@@ -4,6 +4,7 @@ import FolderSearch from 'lucide-react-native/icons/folder-search';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/shared/components/Button';
+import { StatusCard } from '@/shared/components/StatusCard';
 import { backupStrings } from '@/shared/strings/backup';
 import { commonStrings } from '@/shared/strings/common';
 import { restoreStrings as strings } from '@/shared/strings/restore';
@@ -13,7 +14,6 @@ import { useRestoreFlow } from '../hooks/useRestoreFlow';
 import { ProgressCard } from './ProgressCard';
 import { RestorePreviewCard } from './RestorePreviewCard';
 import { RestoreReportCard } from './RestoreReportCard';
-import { StatusCard } from './StatusCard';
 
 /** Shows the furthest step that the restore has reached. */
 export function RestoreStep(): ReactNode {

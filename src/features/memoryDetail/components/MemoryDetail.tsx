@@ -54,7 +54,7 @@ export function MemoryDetail({
     if (isPending || isDeleting) return <MemorySkeleton width={contentWidth} />;
     return (
       <EmptyState icon={ImageOff} title={strings.missingTitle} message={strings.missingMessage}>
-        <Button variant="secondary" label={commonStrings.goBack} onPress={onClose} />
+        <Button label={commonStrings.goBack} onPress={onClose} />
       </EmptyState>
     );
   }

@@ -12,7 +12,7 @@ import { Chip } from '@/shared/components/Chip';
 import { IconButton } from '@/shared/components/IconButton';
 import { commonStrings } from '@/shared/strings/common';
 import { montageStrings } from '@/shared/strings/montage';
-import { spacing } from '@/shared/theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme/tokens';
 
 import type { Playback } from '../hooks/usePlayback';
 
@@ -39,12 +39,14 @@ export function MontageControls({
           label={commonStrings.close}
           variant="secondary"
           onPress={onClose}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.endButton}
         />
         <Button
           label={montageStrings.replay}
           icon={RotateCcw}
           onPress={playback.replay}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.endButton}
         />
       </View>
@@ -76,6 +78,7 @@ export function MontageControls({
           label={montageStrings.formatShortSeconds(seconds)}
           aria-label={`${montageStrings.speed}, ${montageStrings.formatSeconds(seconds)}`}
           onPress={onPressSpeed}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         />
       </View>
     </View>

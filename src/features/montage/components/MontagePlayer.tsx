@@ -69,7 +69,11 @@ export function MontagePlayer({
             >
               {slide.memory.title}
             </AppText>
-            <AppText color="textSecondary" align="center">
+            <AppText
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {formatMemoryDate(memoryDate, 'long')}
             </AppText>
           </View>

@@ -45,7 +45,7 @@ export function SyncSettingsRows(): ReactNode {
             <AppText variant="caption" color="textSecondary">
               {describeStatus(status).summary}
             </AppText>
-            {status.state === 'upToDate' && (
+            {canSyncNow(status) && (
               <AppText aria-hidden variant="caption" color="textSecondary">
                 ·
               </AppText>

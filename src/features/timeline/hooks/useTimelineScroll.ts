@@ -68,7 +68,10 @@ export function useTimelineScroll(
     const anchorIndex = hasActiveTile
       ? windowQuery.data.startIndex + activeOffset
       : firstVisibleIndex.current;
-    const rowIndex = rows.findLastIndex((row) => row.startIndex <= anchorIndex);
+    const tileRowIndex = rows.findLastIndex((row) => row.startIndex <= anchorIndex);
+    // Anchoring on the year row keeps the pinned year from covering its first month heading.
+    const rowIndex =
+      rows[tileRowIndex - 1]?.type === 'year' && !hasActiveTile ? tileRowIndex - 1 : tileRowIndex;
     if (rows[rowIndex]?.startIndex > 0) scrollToRow(rowIndex, hasActiveTile ? 0.5 : 0);
   });
   useEffect(() => restorePosition(), [tileWidth]);

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/Card';
-import { FannedCards } from '@/shared/components/FannedCards';
-import type { IconComponent } from '@/shared/components/Icon';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
-import { useLayout } from '@/shared/hooks/useLayout';
-import { spacing } from '@/shared/theme/tokens';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayout } from '../hooks/useLayout';
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { FannedCards } from './FannedCards';
+import type { IconComponent } from './Icon';
 
 interface StatusCardProps {
   icon: IconComponent;
@@ -17,7 +17,7 @@ interface StatusCardProps {
   children?: ReactNode;
 }
 
-/** The one prominent element of the Backup and Restore screens. */
+/** The one prominent element of a screen that reports a state, such as that of a backup. */
 export function StatusCard({ icon, title, message, children }: StatusCardProps): ReactNode {
   const { isCompactHeight } = useLayout();
   useAnnouncement(title);
