@@ -86,6 +86,7 @@ test('import progress', async ({ page }) => {
 test('save progress', async ({ page }) => {
   await openApp(page, '/add');
   await openDetailsForm(page, CARD_PHOTOS);
+  await page.getByLabel('Title').fill('Garden card for my 40th');
   await waitForImages(page);
   // A render starts by checking the free space, so this holds the save at its first photo.
   await page.evaluate(() => {

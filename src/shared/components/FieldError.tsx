@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../theme/tokens';
@@ -8,10 +8,11 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(message);
   return (
     <View style={styles.row}>
-      <Icon icon={CircleAlert} size={18} color="error" />
+      <Icon icon={CircleAlert} size={18 * fontScale} color="error" />
       <AppText role="alert" variant="caption" color="error" style={styles.message}>
         {message}
       </AppText>

@@ -6,6 +6,9 @@ import { commonStrings } from '../strings/common';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
+/** A placeholder cannot wrap, so it grows less than body text. */
+const MAX_FONT_SCALE = 1.75;
+
 interface SearchFieldProps extends TextFieldProps {
   value: string;
   onChangeText: (text: string) => void;
@@ -20,6 +23,7 @@ export function SearchField({ value, onChangeText, ...fieldProps }: SearchFieldP
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...fieldProps}
       value={value}
       onChangeText={onChangeText}

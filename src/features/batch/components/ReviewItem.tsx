@@ -18,14 +18,15 @@ import { ReviewImage } from './ReviewImage';
 import { ReviewTitleField } from './ReviewTitleField';
 
 const IMAGE_HEIGHT_RATIO = 0.57;
+const SHORT_WINDOW_IMAGE_HEIGHT = 200;
 
 export function ReviewItem({ memory, width }: { memory: Memory; width: number }): ReactNode {
   const styles = useStyles(themedStyles);
-  const { isLargeText, isCompactWidth } = useLayout();
+  const { isLargeText, isCompactWidth, isShortWindow } = useLayout();
   const isSingleColumn = isLargeText || isCompactWidth || memory.images.length === 1;
   const imageSize = {
     width: isSingleColumn ? width : Math.floor((width - spacing.sm) / 2),
-    height: width * IMAGE_HEIGHT_RATIO,
+    height: isShortWindow ? SHORT_WINDOW_IMAGE_HEIGHT : width * IMAGE_HEIGHT_RATIO,
   };
   const { details } = getMemoryContent(memory);
   const caption = compact(PICKER_FIELDS.map((field) => formatDetail(details, field))).join(' · ');

@@ -23,7 +23,7 @@ export function YearHeading({ year, isPinned, onPress }: YearHeadingProps): Reac
   const { isLargeText } = useLayout();
 
   return (
-    <View aria-hidden={isPinned} style={styles.row}>
+    <View aria-hidden={isPinned} style={[styles.row, isLargeText && styles.iconRow]}>
       <AppPressable
         aria-label={timelineStrings.formatYearHeading(year)}
         onPress={onPress}
@@ -53,6 +53,8 @@ const themedStyles = createThemedStyles((colors) => ({
     paddingVertical: 2,
     backgroundColor: colors.background,
   },
+  // Aligns the play icon with those of the month headings.
+  iconRow: { paddingRight: 10 },
   button: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
