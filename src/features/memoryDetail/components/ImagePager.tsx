@@ -45,6 +45,8 @@ export function ImagePager({
   }, [selectedIndex, width]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    // A pager that has just been removed can report one last event, with no size and offset 0.
+    if (nativeEvent.layoutMeasurement.width === 0) return;
     visibleIndex.current = clamp(
       Math.round(nativeEvent.contentOffset.x / width),
       0,
