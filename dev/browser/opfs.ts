@@ -5,11 +5,12 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
 
 async function openDirectory(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
+  if (names.length === 0) return navigator.storage.getDirectory();
   const cachedDirectory = directoriesByPath.get(names.join('/'));
   if (cachedDirectory) return cachedDirectory;
 
-  let directory = await navigator.storage.getDirectory();
-  for (const name of names) directory = await directory.getDirectoryHandle(name, { create });
+  const parent = await openDirectory(names.slice(0, -1), create);
+  const directory = await parent.getDirectoryHandle(names[names.length - 1], { create });
   directoriesByPath.set(names.join('/'), directory);
   return directory;
 }

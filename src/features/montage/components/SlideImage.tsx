@@ -29,6 +29,7 @@ export function SlideImage({
   onVisible,
 }: SlideImageProps): ReactNode {
   const { data: uri, isError } = useImageUri(image, 'rendered');
+  const { data: thumbnailUri } = useImageUri(image, 'thumbnail');
   const [unreadableImageId, setUnreadableImageId] = useState<string | null>(null);
   const isMissing = isError || !image.hasOriginal || image.id === unreadableImageId;
 
@@ -36,13 +37,24 @@ export function SlideImage({
     if (isMissing) onVisible();
   }, [isMissing, onVisible]);
 
-  if (isMissing || uri === undefined) {
+  if (isMissing) {
     return (
       <KeepsakeImage
         image={image}
         resolution="thumbnail"
         maxWidth={stageSize.width}
         maxHeight={stageSize.height}
+      />
+    );
+  }
+  if (uri === undefined) {
+    // The same view shows the thumbnail while the copy is rendered.
+    return (
+      <Image
+        source={thumbnailUri}
+        {...SLIDE_PROPS}
+        transition={CROSS_FADE_MS}
+        style={StyleSheet.absoluteFill}
       />
     );
   }
