@@ -16,6 +16,8 @@ export const bulkEditStrings = {
   deleteWarning: 'This is for good, on every device.',
   formatBackupStatus,
   formatDeleteTitle: (count: number): string => `Delete ${formatMemoryCount(count)}?`,
+  formatUpdating: (count: number): string => `Updating ${formatMemoryCount(count)}…`,
+  formatDeleting: (count: number): string => `Deleting ${formatMemoryCount(count)}…`,
   formatDeleted: (count: number): string => `${formatMemoryCount(count)} deleted`,
   formatAdded: (names: string[], count: number): string =>
     `${names.join(', ')} added to ${formatMemoryCount(count)}`,

@@ -29,6 +29,7 @@ export function useBulkActions(memoryIds: string[], onDeleted: () => void): Bulk
     mutationFn: async (change: BulkChange) => {
       const message = describeBulkChange(change, memoryIds.length);
       if (message === null) return;
+      showToast(strings.formatUpdating(memoryIds.length));
       const undoChange = await updateMemories(services, memoryIds, change);
       showToast(message, { label: commonStrings.undo, onPress: () => undo.mutate(undoChange) });
     },
@@ -36,6 +37,7 @@ export function useBulkActions(memoryIds: string[], onDeleted: () => void): Bulk
   const deletion = useMutation({
     mutationFn: async () => {
       if (!(await confirmBulkDelete(services, memoryIds))) return;
+      showToast(strings.formatDeleting(memoryIds.length));
       await deleteMemories(services, memoryIds);
       showToast(strings.formatDeleted(memoryIds.length));
       onDeleted();
