@@ -3,6 +3,5 @@ const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
-config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -48,7 +48,7 @@ export function useBatchCapture(
   }, [isBatch, hasImages, details.values]);
 
   async function submitDraft(): Promise<void> {
-    if (draft.content.images.length === 0) return;
+    if (!hasImages) return;
     await updateDraftDetails(services, draft.id, details.values);
     onNextDraft(await startDraft(services));
     details.clearUnpinnedFields();
