@@ -31,13 +31,9 @@ export const opfsFileStorage: FileStorage = {
     return quota - usage;
   },
 
-  async listEntryNames(directory) {
-    const entries = await defaultIfMissing(listEntries(directory), []);
-    return entries.map(({ name }) => name);
-  },
-
   async getDirectoryInfo(directory) {
-    const fileNames = await opfsFileStorage.listEntryNames(directory);
+    const entries = await defaultIfMissing(listEntries(directory), []);
+    const fileNames = entries.map(({ name }) => name);
     const byteCounts = await Promise.all(
       fileNames.map((name) => opfsFileStorage.getByteCount(`${directory}/${name}`)),
     );

@@ -1,8 +1,10 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { BackupServices, ExternalEntry } from '@/features/backup/externalStorage';
 import type { Services } from '@/lib/services/types';
+
+import { getFileMd5, readFirstBytes } from './fileStorage';
 
 // Both platforms reject on cancel, with different error codes.
 const PICKER_CANCELLED_PATTERN = /cancelled by the user/;
@@ -30,21 +32,6 @@ async function listEntries(directoryUri: string): Promise<ExternalEntry[]> {
   // Android lists a missing or revoked content:// directory as empty.
   if (!directory.exists) throw new Error(`directoryUri ${directoryUri} does not exist`);
   return directory.list().map(toEntry);
-}
-
-async function getMd5(fileUri: string): Promise<string> {
-  const { md5 } = new File(fileUri);
-  if (md5 === null) throw new Error(`fileUri ${fileUri} is unreadable`);
-  return md5;
-}
-
-async function readFirstBytes(fileUri: string, maxByteCount: number): Promise<Uint8Array> {
-  const handle = new File(fileUri).open(FileMode.ReadOnly);
-  try {
-    return handle.readBytes(maxByteCount);
-  } finally {
-    handle.close();
-  }
 }
 
 // Android appends an extension unless the MIME type matches the name.
@@ -79,9 +66,10 @@ export function createDeviceBackupServices({ files }: Services): BackupServices 
         const file = new File(fileUri);
         return { byteCount: file.size, modifiedAt: file.lastModified };
       },
-      getMd5,
+      getMd5: async (fileUri) => getFileMd5(new File(fileUri)),
       readText: (fileUri) => new File(fileUri).text(),
-      readFirstBytes,
+      readFirstBytes: async (fileUri, maxByteCount) =>
+        readFirstBytes(new File(fileUri), maxByteCount),
       writeText,
       exportFile: async (source, directoryUri, name) =>
         exportFile(await files.getUri(source), directoryUri, name),

@@ -22,10 +22,15 @@ export function prepareDestination(path: StoredPath): File {
   return file;
 }
 
-function readLeadingBytes(file: File, maxByteCount: number): Uint8Array {
+export function getFileMd5({ md5, uri }: File): string {
+  if (md5 === null) throw new Error(`Cannot read the file at uri ${uri}`);
+  return md5;
+}
+
+export function readFirstBytes(file: File, maxByteCount: number): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
   try {
-    return handle.readBytes(Math.min(maxByteCount, file.size));
+    return handle.readBytes(maxByteCount);
   } finally {
     handle.close();
   }
@@ -39,18 +44,9 @@ export const fileStorage: FileStorage = {
     return file.exists ? file.size : null;
   },
 
-  async getMd5(path) {
-    const { md5 } = getStoredFile(path);
-    if (md5 === null) throw new Error(`Cannot read path "${path}"`);
-    return md5;
-  },
+  getMd5: async (path) => getFileMd5(getStoredFile(path)),
 
   getFreeByteCount: async () => Paths.availableDiskSpace,
-
-  async listEntryNames(path) {
-    const directory = new Directory(...resolveSegments(path));
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
-  },
 
   // Unlike list(), info() constructs no File for each entry.
   async getDirectoryInfo(path) {
@@ -60,7 +56,8 @@ export const fileStorage: FileStorage = {
 
   async readBytes(path, maxByteCount) {
     const file = getStoredFile(path);
-    return maxByteCount === undefined ? file.bytes() : readLeadingBytes(file, maxByteCount);
+    if (maxByteCount === undefined) return file.bytes();
+    return readFirstBytes(file, Math.min(maxByteCount, file.size));
   },
 
   async writeBytes(path, bytes) {

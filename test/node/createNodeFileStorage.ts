@@ -20,10 +20,6 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
     return statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null;
   }
 
-  async function listEntryNames(path: string): Promise<string[]> {
-    return existsSync(resolvePath(path)) ? fs.readdir(resolvePath(path)) : [];
-  }
-
   return {
     getUri: async (path) => pathToFileURL(resolvePath(path)).href,
     getByteCount: async (path) => getByteCount(path),
@@ -32,9 +28,8 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
         .update(await fs.readFile(resolvePath(path)))
         .digest('hex'),
     getFreeByteCount: () => fs.statfs(rootDirectory).then(({ bavail, bsize }) => bavail * bsize),
-    listEntryNames,
     async getDirectoryInfo(path) {
-      const fileNames = await listEntryNames(path);
+      const fileNames = existsSync(resolvePath(path)) ? await fs.readdir(resolvePath(path)) : [];
       const byteCount = sumBy(fileNames, (name) => getByteCount(`${path}/${name}`) ?? 0);
       return { fileNames, byteCount };
     },

@@ -18,8 +18,6 @@ export interface FileStorage {
   /** Returns the lower-case hexadecimal digest. */
   getMd5(path: StoredPath): Promise<string>;
   getFreeByteCount(): Promise<number>;
-  /** Lists files and subdirectories, at a high cost for each entry. A missing directory is empty. */
-  listEntryNames(directory: StoredPath): Promise<string[]>;
   /** Reads a directory that holds only files, in one native call. A missing directory is empty. */
   getDirectoryInfo(directory: StoredPath): Promise<DirectoryInfo>;
   /** Reads the whole file, or its first `maxByteCount` bytes. */

@@ -34,7 +34,6 @@ function createInMemoryFiles() {
         .update(await readBytes(path))
         .digest('hex'),
     getFreeByteCount: async () => Infinity,
-    listEntryNames: async (directory) => listFileNames(directory),
     getDirectoryInfo: async (directory) => ({ fileNames: listFileNames(directory) }),
     writeBytes: async (path, bytes) => bytesByPath.set(path, bytes),
     async moveFile(source, destination) {

@@ -60,7 +60,8 @@ export function commitFile(
 /** Deletes the temporary files of an earlier process that was killed. */
 export async function deleteStaleTemporaryFiles(services: Services): Promise<void> {
   const { activeTemporaryPaths } = getImageQueues(services);
-  for (const name of await services.files.listEntryNames(TEMPORARY_DIRECTORY)) {
+  const { fileNames } = await services.files.getDirectoryInfo(TEMPORARY_DIRECTORY);
+  for (const name of fileNames) {
     const path: StoredPath = `${TEMPORARY_DIRECTORY}/${name}`;
     if (!activeTemporaryPaths.has(path)) await services.files.deleteFile(path);
   }
